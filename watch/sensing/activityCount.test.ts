@@ -10,7 +10,7 @@ const getMovingZ = (timeMs) => -0.8 + 0.5 * Math.sin((2 * Math.PI * 5 * timeMs) 
 
 function createSamples(getZ, { rateHz = 50, jitterMs = 0, durationS = 30 } = {}) {
   const monotonicMs = Array.from(
-    { length: durationS * rateHz + 2 },
+    { length: (durationS + 2) * rateHz },
     (_, index) => (index * 1000) / rateHz + jitterMs * Math.sin(index),
   );
   return { monotonicMs, z: monotonicMs.map(getZ) };
@@ -20,19 +20,12 @@ function countActivity(samples, counter = createActivityCounter(0)) {
   return counter.addSamples(samples).map(({ count }) => count);
 }
 
-test('each count is within 20% or 10 counts of the zero-phase reference', () => {
-  const counts = countActivity(referenceSamples);
+test('the counts equal those of the reference implementation', () => {
+  const counter = createActivityCounter(0);
 
-  expect(counts).toHaveLength(reference.counts.length);
-  reference.counts.forEach((expected, index) => {
-    expect(Math.abs(counts[index] - expected)).toBeLessThanOrEqual(Math.max(10, 0.2 * expected));
-  });
-});
+  const counts = [...counter.addSamples(referenceSamples), ...counter.closeSpans(360_000)];
 
-test('the total count is within 3% of the zero-phase reference', () => {
-  const ratio = sum(countActivity(referenceSamples)) / sum(reference.counts);
-
-  expect(Math.abs(ratio - 1)).toBeLessThan(0.03);
+  expect(counts.map(({ count }) => count)).toEqual(reference.counts);
 });
 
 test('the batch size does not change the counts', () => {
@@ -77,7 +70,7 @@ test.each([NaN, -5000, 1e12])('a timestamp of %p is ignored', (timestampMs) => {
   samples.monotonicMs[100] = timestampMs;
   samples.z[100] = 4;
 
-  const counts = createActivityCounter(0).addSamples(samples, 31_000);
+  const counts = createActivityCounter(0).addSamples(samples, 32_000);
 
   expect(counts.map(({ count }) => count)).toEqual([0, 0]);
 });

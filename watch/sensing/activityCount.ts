@@ -1,125 +1,145 @@
 import { SECOND_MS } from '@/src/domain/time';
 import type { AccelerationBatch, ActivityCount } from '@/watch/hostProtocol';
 
-import { createBandPassFilter } from './bandPassFilter';
+import { applyBandPassFilter } from './bandPassFilter';
 import { ACTIVITY_SPAN_MS } from './epochSignals';
 
 export const SAMPLE_INTERVAL_MS = 20;
-/** Interpolation across a longer interval would report movement as stillness. */
+const SAMPLES_PER_SECOND = SECOND_MS / SAMPLE_INTERVAL_MS;
+const SPAN_SAMPLE_COUNT = ACTIVITY_SPAN_MS / SAMPLE_INTERVAL_MS;
+/** Signal on both sides of a span, within which the filter's transients decay. */
+const PADDING_MS = SECOND_MS;
+const PADDING_SAMPLE_COUNT = PADDING_MS / SAMPLE_INTERVAL_MS;
+const WINDOW_SAMPLE_COUNT = SPAN_SAMPLE_COUNT + 2 * PADDING_SAMPLE_COUNT;
+
+/** A longer interval is a dropout: interpolation would report movement in it as stillness. */
 const MAX_SAMPLE_INTERVAL_MS = 125;
-/** A span with less than half of its samples has no count. */
-const MIN_SPAN_SAMPLE_COUNT = ACTIVITY_SPAN_MS / SAMPLE_INTERVAL_MS / 2;
 const MAX_ACCELERATION_G = 32;
 
 // The count of Walch et al. (2019), on which the stage estimator is trained.
 const LEVEL_STEP_G = 5 / 128;
-const MIN_LEVEL = 1;
 const MAX_LEVEL = 129;
 const COUNT_OFFSET = 18;
 const COUNT_SCALE = 3.07;
-const STILL_LEVEL_SUM = (ACTIVITY_SPAN_MS / SECOND_MS) * MIN_LEVEL;
 
 type Samples = Pick<AccelerationBatch, 'monotonicMs' | 'z'>;
 
 export interface ActivityCounter {
   /**
-   * Returns the counts of the spans that `samples` complete. Ignores a sample that is implausible,
-   * out of order or later than `latestMs`.
+   * Returns the counts of the spans that end at least `PADDING_MS` before the last sample.
+   * Ignores a sample that is implausible, out of order or later than `latestMs`.
    */
   addSamples(samples: Samples, latestMs?: number): ActivityCount[];
-  /** Holds the signal constant from `startMs` to `endMs`. Add intervals in order of `startMs`. */
+  /** Returns the counts of the remaining spans that end by `untilMs`, from the samples so far. */
+  closeSpans(untilMs: number): ActivityCount[];
+  /** Holds the signal constant from `startMs` to `endMs`. Add masks in order of `startMs`. */
   addMask(startMs: number, endMs: number): void;
   /** Removes the masks that start after `afterMs`. */
   cancelMasks(afterMs: number): void;
 }
 
-/** Resamples z-axis samples to 50 Hz and counts activity in 15 s spans that start at `originMs`. */
-export function createActivityCounter(originMs: number): ActivityCounter {
-  let applyFilter = createBandPassFilter();
-  let masks: { startMs: number; endMs: number }[] = [];
-  let completedCounts: ActivityCount[] = [];
-  let previousZ = 0;
-  /** The first sample after a dropout. Subtracting it keeps gravity from ringing the filter. */
-  let gravityZ = 0;
-  /** The resampled values of the current second. */
-  let block: number[] = [];
-  let levelSum = STILL_LEVEL_SUM;
-  let spanSampleCount = 0;
+/** Interpolates one window at 50 Hz. Returns null if dropouts cover more than half of it. */
+function resampleWindow({ monotonicMs, z }: Samples, startMs: number): number[] | null {
+  const values: number[] = [];
+  const lastIndex = z.length - 1;
+  // Without this offset, gravity would ring the filter.
+  const gravityZ = z[0];
+  let index = 0;
+  let coveredCount = 0;
+  for (let gridIndex = 0; gridIndex < WINDOW_SAMPLE_COUNT; gridIndex++) {
+    const gridMs = startMs + gridIndex * SAMPLE_INTERVAL_MS;
+    while (index < lastIndex && monotonicMs[index + 1] <= gridMs) index++;
 
-  // These times are relative to `originMs`.
-  let previousMs = -Infinity;
-  let gridMs = 0;
-  let blockEndMs = SECOND_MS;
-  let spanEndMs = ACTIVITY_SPAN_MS;
-
-  function closeSpan(): void {
-    if (spanSampleCount >= MIN_SPAN_SAMPLE_COUNT) {
-      const count = Math.max(0, (levelSum - COUNT_OFFSET) * COUNT_SCALE);
-      completedCounts.push({
-        monotonicMs: originMs + spanEndMs,
-        count: Math.round(count * 100) / 100,
-      });
+    const sampleMs = monotonicMs[index];
+    const intervalMs = index < lastIndex ? monotonicMs[index + 1] - sampleMs : Infinity;
+    let value = z[index];
+    if (sampleMs <= gridMs && intervalMs <= MAX_SAMPLE_INTERVAL_MS) {
+      value += ((z[index + 1] - value) * (gridMs - sampleMs)) / intervalMs;
+      coveredCount++;
     }
-    levelSum = STILL_LEVEL_SUM;
-    spanSampleCount = 0;
-    spanEndMs = getNextMultiple(gridMs, ACTIVITY_SPAN_MS);
+    values[gridIndex] = value - gravityZ;
+  }
+  return coveredCount >= WINDOW_SAMPLE_COUNT / 2 ? values : null;
+}
+
+function computeCount(filteredWindow: readonly number[]): number {
+  let levelSum = 0;
+  for (let offset = 0; offset < SPAN_SAMPLE_COUNT; offset += SAMPLES_PER_SECOND) {
+    const startIndex = PADDING_SAMPLE_COUNT + offset;
+    const values = filteredWindow.slice(startIndex, startIndex + SAMPLES_PER_SECOND);
+    const peakG = Math.max(Math.max(...values), -Math.min(...values));
+    levelSum += Math.min(Math.floor(peakG / LEVEL_STEP_G) + 1, MAX_LEVEL);
+  }
+  return Math.round(Math.max(0, levelSum - COUNT_OFFSET) * COUNT_SCALE * 100) / 100;
+}
+
+/** Counts activity in 15 s spans that start at `originMs`. A span without enough data is omitted. */
+export function createActivityCounter(originMs: number): ActivityCounter {
+  const bufferedMs: number[] = [];
+  const bufferedZ: number[] = [];
+  let masks: { startMs: number; endMs: number }[] = [];
+  let spanIndex = 0;
+  let previousMs = -Infinity;
+  let previousZ = 0;
+  /** Cancels the step across each dropout, which would ring the filter. */
+  let dropoutOffsetZ = 0;
+
+  function isMasked(sampleMs: number): boolean {
+    while (masks.length > 0 && masks[0].endMs < sampleMs) masks.shift();
+    return masks.length > 0 && masks[0].startMs <= sampleMs;
   }
 
-  function closeBlock(): void {
-    applyFilter(block);
-    const peakG = Math.max(0, Math.max(...block), -Math.min(...block));
-    levelSum += Math.min(Math.floor(peakG / LEVEL_STEP_G), MAX_LEVEL - MIN_LEVEL);
-    spanSampleCount += block.length;
-    block = [];
-    blockEndMs = getNextMultiple(gridMs, SECOND_MS);
-    if (gridMs >= spanEndMs) closeSpan();
+  /** Keeps the last sample before `startMs`, which interpolation needs. */
+  function discardSamplesBefore(startMs: number): void {
+    let discardCount = 0;
+    while (bufferedMs[discardCount + 1] <= startMs) discardCount++;
+    bufferedMs.splice(0, discardCount);
+    bufferedZ.splice(0, discardCount);
   }
 
-  function restartAfterDropout(sampleMs: number, z: number): void {
-    gridMs = Math.max(gridMs, Math.ceil(sampleMs / SAMPLE_INTERVAL_MS) * SAMPLE_INTERVAL_MS);
-    closeBlock();
-    applyFilter = createBandPassFilter();
-    gravityZ = z;
-    previousZ = z;
-    previousMs = sampleMs - SAMPLE_INTERVAL_MS;
+  function closeSpans(untilMs: number): ActivityCount[] {
+    const counts: ActivityCount[] = [];
+    while (originMs + (spanIndex + 1) * ACTIVITY_SPAN_MS <= untilMs) {
+      const spanStartMs = originMs + spanIndex * ACTIVITY_SPAN_MS;
+      spanIndex++;
+      discardSamplesBefore(spanStartMs - PADDING_MS);
+      // Skips the many empty spans before a relaunch without resampling each.
+      if (bufferedMs.length < 2 || bufferedMs[1] > spanStartMs + ACTIVITY_SPAN_MS) continue;
+
+      const values = resampleWindow(
+        { monotonicMs: bufferedMs, z: bufferedZ },
+        spanStartMs - PADDING_MS,
+      );
+      if (!values) continue;
+      applyBandPassFilter(values);
+      counts.push({ monotonicMs: spanStartMs + ACTIVITY_SPAN_MS, count: computeCount(values) });
+    }
+    return counts;
   }
 
-  function isMasked(monotonicMs: number): boolean {
-    while (masks.length > 0 && masks[0].endMs < monotonicMs) masks.shift();
-    return masks.length > 0 && masks[0].startMs <= monotonicMs;
-  }
-
-  function addSamples(
-    { monotonicMs, z: zValues }: Samples,
-    latestMs = Number.MAX_SAFE_INTEGER,
-  ): ActivityCount[] {
-    completedCounts = [];
+  function addSamples(samples: Samples, latestMs = Number.MAX_SAFE_INTEGER): ActivityCount[] {
+    const { monotonicMs, z: zValues } = samples;
     const sampleCount = monotonicMs.length;
     for (let index = 0; index < sampleCount; index++) {
-      const timestampMs = monotonicMs[index];
-      const sampleMs = timestampMs - originMs;
+      const sampleMs = monotonicMs[index];
       let z = zValues[index];
-      // JSON carries NaN as null, which comparisons would coerce to 0.
+      // JSON carries NaN as null, which the comparisons would coerce to 0.
       const isPlausible = z !== null && z > -MAX_ACCELERATION_G && z < MAX_ACCELERATION_G;
-      if (!(isPlausible && sampleMs > previousMs && timestampMs <= latestMs)) continue;
+      if (!(isPlausible && sampleMs > previousMs && sampleMs <= latestMs)) continue;
 
-      if (sampleMs - previousMs > MAX_SAMPLE_INTERVAL_MS) restartAfterDropout(sampleMs, z);
-      if (masks.length > 0 && isMasked(timestampMs)) z = previousZ;
-
-      const slope = (z - previousZ) / (sampleMs - previousMs);
-      while (gridMs <= sampleMs) {
-        block.push(z - slope * (sampleMs - gridMs) - gravityZ);
-        gridMs += SAMPLE_INTERVAL_MS;
-        if (gridMs === blockEndMs) closeBlock();
-      }
+      if (masks.length > 0 && isMasked(sampleMs)) z = previousZ;
+      if (sampleMs - previousMs > MAX_SAMPLE_INTERVAL_MS) dropoutOffsetZ += z - previousZ;
+      bufferedMs.push(sampleMs);
+      bufferedZ.push(z - dropoutOffsetZ);
       previousMs = sampleMs;
       previousZ = z;
     }
-    return completedCounts;
+    return closeSpans(previousMs - PADDING_MS);
   }
 
   return {
     addSamples,
+    closeSpans,
     addMask(startMs, endMs) {
       masks.push({ startMs, endMs });
     },
@@ -127,8 +147,4 @@ export function createActivityCounter(originMs: number): ActivityCounter {
       masks = masks.filter(({ startMs }) => startMs <= afterMs);
     },
   };
-}
-
-function getNextMultiple(value: number, step: number): number {
-  return (Math.floor(value / step) + 1) * step;
 }

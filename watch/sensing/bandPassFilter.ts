@@ -10,31 +10,26 @@ const BIQUADS = [
   [1, -2, 1, -1.7277510840611114, 0.8634999255240599],
 ];
 
-/** Filters `samples` in place. State carries over between calls. */
-export type BlockFilter = (samples: number[]) => void;
-
-function createBiquad(coefficients: readonly number[]): BlockFilter {
-  const state = { delay1: 0, delay2: 0 };
-  const [b0, b1, b2, a1, a2] = coefficients;
-
-  return (samples) => {
-    let { delay1, delay2 } = state;
-    const sampleCount = samples.length;
-    for (let index = 0; index < sampleCount; index++) {
-      const input = samples[index];
-      const output = b0 * input + delay1;
-      delay1 = b1 * input - a1 * output + delay2;
-      delay2 = b2 * input - a2 * output;
-      samples[index] = output;
-    }
-    state.delay1 = delay1;
-    state.delay2 = delay2;
-  };
+function applyBiquad(samples: number[], [b0, b1, b2, a1, a2]: readonly number[]): void {
+  let delay1 = 0;
+  let delay2 = 0;
+  const sampleCount = samples.length;
+  for (let index = 0; index < sampleCount; index++) {
+    const input = samples[index];
+    const output = b0 * input + delay1;
+    delay1 = b1 * input - a1 * output + delay2;
+    delay2 = b2 * input - a2 * output;
+    samples[index] = output;
+  }
 }
 
-export function createBandPassFilter(): BlockFilter {
-  const biquads = BIQUADS.map(createBiquad);
-  return (samples) => {
-    for (const applyBiquad of biquads) applyBiquad(samples);
-  };
+function filterAndReverse(samples: number[]): void {
+  for (const coefficients of BIQUADS) applyBiquad(samples, coefficients);
+  samples.reverse();
+}
+
+/** Filters `samples` in place, forward and then backward, so that the phase shift is zero. */
+export function applyBandPassFilter(samples: number[]): void {
+  filterAndReverse(samples);
+  filterAndReverse(samples);
 }
