@@ -20,6 +20,8 @@ export const settingsSchema = z.object({
   strength: strengthSchema,
   soundsOn: z.boolean(),
   batteryGuardPct: batteryGuardPctSchema,
+  /** The latest MILD intention. It is kept here because it can be set before any plan exists. */
+  intention: z.string().min(1),
   appearance: z.enum(['automatic', 'light', 'dark']),
   disclaimerAccepted: z.boolean(),
   /** Random id created when onboarding completes. Plans, nights and erase requests carry it. */
@@ -32,6 +34,7 @@ export const DEFAULT_SETTINGS: Settings = {
   strength: 2,
   soundsOn: false,
   batteryGuardPct: BATTERY_GUARD_DEFAULT_PCT,
+  intention: 'Next time I feel the rhythm, I will know I am dreaming.',
   appearance: 'automatic',
   disclaimerAccepted: false,
   installationId: null,
