@@ -1,0 +1,62 @@
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+import { countCharacters, sanitizeInputText } from '@/src/domain/text';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { Column, Row } from './Stack';
+import { TextField, type TextFieldProps } from './TextField';
+
+/** The counter appears once the text reaches this fraction of `characterLimit`. */
+const COUNTER_THRESHOLD = 0.75;
+
+interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  characterLimit: number;
+}
+
+/** A `TextField` bound to a form, with a visible label, a character counter and its error. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  characterLimit,
+  ...fieldProps
+}: FormTextFieldProps<Values>) {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const characterCount = countCharacters(sanitizeInputText(value));
+
+  return (
+    <Column gap={6}>
+      <Row isSpread isWrapping>
+        <AppText variant="overline" color="inkSecondary">
+          {fieldProps.label}
+        </AppText>
+        {characterCount >= characterLimit * COUNTER_THRESHOLD && (
+          <AppText
+            variant="overline"
+            color={characterCount > characterLimit ? 'danger' : 'inkSecondary'}
+          >
+            {characterCount} / {characterLimit}
+          </AppText>
+        )}
+      </Row>
+      <TextField
+        ref={ref}
+        defaultValue={value}
+        onChangeText={onChange}
+        isInvalid={error !== undefined}
+        {...fieldProps}
+      />
+      <FieldError message={error?.message} />
+    </Column>
+  );
+}

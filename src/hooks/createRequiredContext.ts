@@ -1,0 +1,14 @@
+import { type Context, createContext, use } from 'react';
+
+/** Returns a context with no default value, and a hook that throws outside its provider. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useRequiredValue(): Value {
+    const value = use(context);
+    if (value === null) throw new Error(`${name} has no provider above this component`);
+    return value;
+  }
+
+  return [context, useRequiredValue];
+}

@@ -1,0 +1,16 @@
+import { useStore } from 'zustand';
+
+import type { AppActions, AppState, AppStore } from '@/src/store/types';
+
+import { createRequiredContext } from './createRequiredContext';
+
+const [AppStoreContext, useAppStore] = createRequiredContext<AppStore>('AppStoreContext');
+export { AppStoreContext };
+
+export function useAppState<Value>(selectValue: (state: AppState) => Value): Value {
+  return useStore(useAppStore().state, selectValue);
+}
+
+export function useAppActions(): AppActions {
+  return useAppStore().actions;
+}
