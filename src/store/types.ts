@@ -21,6 +21,7 @@ export interface AppState {
   /**
    * Until this is `ready`, the collections may be partial. They already hold the newest session,
    * the newest entry, and all sessions, entries, training and no-recall dates of the last 14 days.
+   * Tags and cue answers may be missing, so an editor for an existing entry must wait for `ready`.
    */
   historyStatus: 'loading' | 'ready' | 'failed';
   /** Unreadable keys and rows that were quarantined since the user last dismissed the notice. */
@@ -46,7 +47,7 @@ export interface AppState {
 
 export type PlanInput = Omit<
   SessionPlan,
-  'id' | 'installationId' | 'sequence' | 'batteryGuardPct' | 'createdAt'
+  'id' | 'installationId' | 'sequence' | 'intention' | 'batteryGuardPct' | 'createdAt'
 >;
 
 export type SettingsChanges = Partial<Omit<Settings, 'installationId' | 'disclaimerAccepted'>>;
@@ -62,7 +63,7 @@ export interface AppActions {
   loadData(): Promise<void>;
   dismissQuarantineNotice(): Promise<void>;
   completeOnboarding(): Promise<void>;
-  /** A change of `batteryGuardPct` also sends the newest plan again. */
+  /** A change of `intention` or `batteryGuardPct` also resends the newest plan, with its `createdAt`. */
   updateSettings(changes: SettingsChanges): Promise<void>;
   /** Stores a new plan and passes it to the watch link. The caller validates `input`. */
   sendPlan(input: PlanInput): Promise<void>;
@@ -72,6 +73,7 @@ export interface AppActions {
   deleteNight(sessionId: string): Promise<void>;
   saveCueAnswer(sessionId: string, answer: CueAnswer): Promise<void>;
   setNoRecall(date: CalendarDate, isMarked: boolean): Promise<void>;
+  /** Ignored during a successful save or discard of that id, or if it repeats the closed draft. */
   saveDraft(draft: EntryDraft): Promise<void>;
   discardDraft(entryId: string): Promise<void>;
   /**
@@ -87,7 +89,7 @@ export interface AppActions {
   deleteReminder(reminderId: string): Promise<void>;
   /** Inserts or replaces by `id`, so a round can be saved after each play. */
   saveTrainingSession(trainingSession: TrainingSession): Promise<void>;
-  /** Clears every key, cancels reminders and erases the watch. */
+  /** Clears every key, cancels reminders and erases the watch. A failure sets `loadStatus` to `failed`. */
   deleteAllData(): Promise<void>;
 }
 

@@ -1,0 +1,22 @@
+import { type Database, listTables } from './database';
+import type { TableRow } from './schema';
+
+function listQuarantinedKeys({ tables, epochs }: Database): TableRow<'dismissedQuarantine'>[] {
+  return [...listTables(tables), epochs].flatMap(({ quarantinedCountByKey }) =>
+    Array.from(quarantinedCountByKey, ([key, itemCount]) => ({ key, itemCount })),
+  );
+}
+
+/** Counts the unreadable keys and invalid rows found so far, less those that the user dismissed. */
+export function countQuarantinedItems(database: Database): number {
+  let totalCount = 0;
+  for (const { key, itemCount } of listQuarantinedKeys(database)) {
+    const dismissedCount = database.tables.dismissedQuarantine.getRow(key)?.itemCount ?? 0;
+    totalCount += Math.max(0, itemCount - dismissedCount);
+  }
+  return totalCount;
+}
+
+export function dismissQuarantinedItems(database: Database): Promise<void> {
+  return database.tables.dismissedQuarantine.saveRows(listQuarantinedKeys(database));
+}

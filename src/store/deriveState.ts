@@ -1,0 +1,137 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { DEFAULT_SETTINGS, type JournalEntry, type SignIdsByEntryId } from '@/src/domain/records';
+import type { Database, Tables } from '@/src/storage/database';
+import { countQuarantinedItems } from '@/src/storage/quarantine';
+import type { Table } from '@/src/storage/table';
+
+import { getNewestPlan, getSettings } from './queries';
+import type { AppState } from './types';
+
+export const INITIAL_STATE: AppState = {
+  loadStatus: 'loading',
+  historyStatus: 'loading',
+  quarantinedCount: 0,
+  settings: DEFAULT_SETTINGS,
+  plan: null,
+  sessions: [],
+  entries: [],
+  signs: [],
+  signIdsByEntryId: new Map(),
+  drafts: [],
+  reminders: [],
+  trainingSessions: [],
+  cueAnswerBySessionId: new Map(),
+  noRecallDates: new Set(),
+};
+
+function compareCodeUnits(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+function compareEntries(left: JournalEntry, right: JournalEntry): number {
+  return compareCodeUnits(right.date, left.date) || right.createdAt - left.createdAt;
+}
+
+/** Sorts only the changed rows and merges them into `sortedRows`. Ties are ordered by id. */
+function mergeChanges<Row extends { id: string }>(
+  sortedRows: readonly Row[],
+  table: Table<Row>,
+  compareRows: (left: Row, right: Row) => number,
+): readonly Row[] {
+  const changes = table.getChanges();
+  if (changes.size === 0) return sortedRows;
+
+  const compare = (left: Row, right: Row) =>
+    compareRows(left, right) || compareCodeUnits(left.id, right.id);
+  const changedRows = [...changes.values()].filter(({ id }) => table.hasRow(id)).sort(compare);
+  const unchangedRows = sortedRows.filter(({ id }) => !changes.has(id));
+
+  const mergedRows: Row[] = [];
+  let index = 0;
+  for (const changedRow of changedRows) {
+    while (index < unchangedRows.length && compare(unchangedRows[index], changedRow) < 0) {
+      mergedRows.push(unchangedRows[index]);
+      index += 1;
+    }
+    mergedRows.push(changedRow);
+  }
+  return mergedRows.concat(unchangedRows.slice(index));
+}
+
+/** Omits tags whose entry or sign is absent, so that every id in the state resolves. */
+function deriveSignIds(previous: SignIdsByEntryId, tables: Tables): SignIdsByEntryId {
+  const { entries, entryTags, signs } = tables;
+  if (![entries, entryTags, signs].some(hasChanges)) return previous;
+
+  const tags = entryTags.getRows();
+  const changedTags = tags
+    .filter(({ signId }) => signs.getChanges().has(signId))
+    .concat([...entryTags.getChanges().values()]);
+  const affectedSignIds = new Map<string, string[]>();
+  for (const entryId of entries.getChanges().keys()) affectedSignIds.set(entryId, []);
+  for (const { entryId } of changedTags) affectedSignIds.set(entryId, []);
+  for (const { entryId, signId } of tags) {
+    const signIds = affectedSignIds.get(entryId);
+    if (signIds && entries.hasRow(entryId) && signs.hasRow(signId)) signIds.push(signId);
+  }
+
+  const updates = [...affectedSignIds].filter(
+    ([entryId, signIds]) => !hasSameElements(signIds, previous.get(entryId) ?? []),
+  );
+  if (updates.length === 0) return previous;
+  const signIdsByEntryId = new Map(previous);
+  for (const [entryId, signIds] of updates) {
+    if (signIds.length > 0) signIdsByEntryId.set(entryId, signIds);
+    else signIdsByEntryId.delete(entryId);
+  }
+  return signIdsByEntryId;
+}
+
+function hasSameElements(left: readonly string[], right: readonly string[]): boolean {
+  return left.length === right.length && left.every((element) => right.includes(element));
+}
+
+function hasChanges(table: Table<unknown>): boolean {
+  return table.getChanges().size > 0;
+}
+
+/** Applies the tables' pending changes to `state`. A field with no change keeps its identity. */
+export function deriveState(state: AppState, database: Database): AppState {
+  const { tables } = database;
+  const settings = getSettings(tables);
+  return {
+    ...state,
+    quarantinedCount: countQuarantinedItems(database),
+    settings: shallow(settings, state.settings) ? state.settings : settings,
+    plan: hasChanges(tables.plans) ? getNewestPlan(tables) : state.plan,
+    sessions: mergeChanges(
+      state.sessions,
+      tables.sessions,
+      (left, right) => right.startAt - left.startAt,
+    ),
+    entries: mergeChanges(state.entries, tables.entries, compareEntries),
+    signs: mergeChanges(state.signs, tables.signs, (left, right) =>
+      left.name.localeCompare(right.name),
+    ),
+    signIdsByEntryId: deriveSignIds(state.signIdsByEntryId, tables),
+    drafts: hasChanges(tables.drafts)
+      ? tables.drafts.getRows().map(({ draft }) => draft)
+      : state.drafts,
+    reminders: mergeChanges(state.reminders, tables.reminders, (left, right) =>
+      compareCodeUnits(left.time, right.time),
+    ),
+    trainingSessions: mergeChanges(
+      state.trainingSessions,
+      tables.trainingSessions,
+      (left, right) => right.at - left.at,
+    ),
+    cueAnswerBySessionId: hasChanges(tables.cueFeedback)
+      ? new Map(tables.cueFeedback.getRows().map(({ sessionId, answer }) => [sessionId, answer]))
+      : state.cueAnswerBySessionId,
+    noRecallDates: hasChanges(tables.noRecallMornings)
+      ? new Set(tables.noRecallMornings.getRows().map(({ date }) => date))
+      : state.noRecallDates,
+  };
+}

@@ -1,0 +1,32 @@
+import { DATA_KEY_PREFIX, EPOCHS_KEY_PREFIX, PENDING_ERASE_KEY } from '@/src/storage/keys';
+
+import { isFulfilled } from './promises';
+import type { StoreDependencies } from './types';
+
+/** Idempotent. `PENDING_ERASE_KEY` is written first and removed last, so a launch can resume it. */
+export async function eraseAllData(
+  { keyValueStore, notifications, watchLink }: StoreDependencies,
+  installationId: string | null,
+): Promise<void> {
+  const keys = await keyValueStore.getAllKeys();
+  const dataKeys = keys.filter(
+    (key) => key.startsWith(DATA_KEY_PREFIX) && key !== PENDING_ERASE_KEY,
+  );
+  const epochsKeys = dataKeys.filter((key) => key.startsWith(EPOCHS_KEY_PREFIX));
+  const otherKeys = dataKeys.filter((key) => !key.startsWith(EPOCHS_KEY_PREFIX));
+
+  let hasMarker = keys.includes(PENDING_ERASE_KEY);
+  for (const key of [...epochsKeys, ...otherKeys]) {
+    // Full storage rejects the marker until a removal has freed space.
+    hasMarker ||= await isFulfilled(keyValueStore.setItem(PENDING_ERASE_KEY, installationId ?? ''));
+    await keyValueStore.removeItem(key);
+  }
+  await notifications.replaceSchedule([]);
+  if (installationId) await watchLink.erase(installationId);
+  await keyValueStore.removeItem(PENDING_ERASE_KEY);
+}
+
+export async function resumePendingErase(dependencies: StoreDependencies): Promise<void> {
+  const installationId = await dependencies.keyValueStore.getItem(PENDING_ERASE_KEY);
+  if (installationId !== null) await eraseAllData(dependencies, installationId);
+}

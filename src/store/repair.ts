@@ -1,0 +1,21 @@
+import type { Database } from '@/src/storage/database';
+
+import { purgeDeletedNights, removeNightDetail } from './nightOperations';
+import { mergeDuplicateSigns } from './signOperations';
+
+/** Completes or undoes multi-key operations that were interrupted. Requires the full history. */
+export async function repairInterruptedWrites(database: Database): Promise<void> {
+  const { entries, entryTags, sessions, signs } = database.tables;
+  await purgeDeletedNights(database);
+
+  // A row is an orphan only if its parent cannot be among quarantined data.
+  if (!sessions.hasQuarantinedData()) {
+    await removeNightDetail(database, (sessionId) => !sessions.hasRow(sessionId));
+  }
+  await entryTags.removeWhere(
+    ({ entryId, signId }) =>
+      (!entries.hasRow(entryId) && !entries.hasQuarantinedData()) ||
+      (!signs.hasRow(signId) && !signs.hasQuarantinedData()),
+  );
+  await mergeDuplicateSigns(database.tables);
+}

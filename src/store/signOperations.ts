@@ -1,0 +1,72 @@
+import type { DreamSign } from '@/src/domain/records';
+import { getSignKey, normalizeSignName } from '@/src/domain/signNames';
+import type { Tables } from '@/src/storage/database';
+
+/** Returns one sign per distinct, non-empty name in `names`, and stores those that are new. */
+export async function findOrCreateSigns(
+  tables: Tables,
+  names: readonly string[],
+  createId: () => string,
+): Promise<DreamSign[]> {
+  const storedSignByKey = new Map(
+    tables.signs.getRows().map((sign) => [getSignKey(sign.name), sign]),
+  );
+  const signByKey = new Map<string, DreamSign>();
+  for (const name of names) {
+    const key = getSignKey(name);
+    if (key === '' || signByKey.has(key)) continue;
+    signByKey.set(
+      key,
+      storedSignByKey.get(key) ?? { id: createId(), name: normalizeSignName(name) },
+    );
+  }
+  const signs = [...signByKey.values()];
+  await tables.signs.addMissingRows(signs);
+  return signs;
+}
+
+/** Removing the sign's row is the commit point. */
+export async function removeSign(tables: Tables, signId: string): Promise<void> {
+  await tables.signs.removeByIds([signId]);
+  await tables.entryTags.removeWhere((tag) => tag.signId === signId);
+}
+
+async function mergeSign(tables: Tables, sourceId: string, targetId: string): Promise<void> {
+  const { entryTags } = tables;
+  const targetTags = entryTags
+    .getRows()
+    .filter(({ signId }) => signId === sourceId)
+    .map(({ entryId }) => ({ entryId, signId: targetId }));
+  await entryTags.addMissingRows(targetTags);
+  await removeSign(tables, sourceId);
+}
+
+/** Storing the name is the commit point: `mergeDuplicateSigns` completes an interrupted merge. */
+export async function renameOrMergeSign(
+  tables: Tables,
+  signId: string,
+  name: string,
+): Promise<void> {
+  if (!tables.signs.hasRow(signId)) return;
+  const key = getSignKey(name);
+  const target = tables.signs
+    .getRows()
+    .find((sign) => sign.id !== signId && getSignKey(sign.name) === key);
+
+  await tables.signs.saveRows([{ id: signId, name: target?.name ?? normalizeSignName(name) }]);
+  if (target) await mergeSign(tables, signId, target.id);
+}
+
+/** Duplicates remain after an interrupted merge, or a save while the signs were unreadable. */
+export async function mergeDuplicateSigns(tables: Tables): Promise<void> {
+  // A merge could not move the quarantined tags.
+  if (tables.entryTags.hasQuarantinedData()) return;
+
+  const signIdByKey = new Map<string, string>();
+  for (const sign of tables.signs.getRows()) {
+    const key = getSignKey(sign.name);
+    const targetId = signIdByKey.get(key);
+    if (targetId) await mergeSign(tables, sign.id, targetId);
+    else signIdByKey.set(key, sign.id);
+  }
+}
