@@ -113,3 +113,6 @@ export type WatchEffect =
   | { type: 'showScreen'; screen: WatchScreen };
 
 export type WatchProgram = (event: WatchEvent) => WatchEffect[];
+
+/** Adds an effect to those that the program returns for the current event. */
+export type EmitEffect = (effect: WatchEffect) => void;

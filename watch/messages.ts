@@ -15,16 +15,17 @@ const phoneMessageSchema = z.discriminatedUnion('type', [
   /** The watch replies with `state` and every unacknowledged night. */
   z.object({ type: z.literal('syncRequest') }),
   z.object({ type: z.literal('nightAck'), sessionId: idSchema }),
-  /** The watch deletes that installation's data, rejects its plans from then on, and replies with `eraseAck`. */
+  /** The watch deletes that installation's data, rejects its plans from then on, and replies with `eraseAck` and `state`. */
   z.object({ type: z.literal('erase'), installationId: idSchema }),
 ]);
 export type PhoneMessage = z.infer<typeof phoneMessageSchema>;
 
 const watchMessageSchema = z.discriminatedUnion('type', [
-  /** Also sent unprompted when `isPermissionMissing` changes. */
+  /** Also sent unprompted at launch and when `isPermissionMissing` changes. */
   z.object({
     type: z.literal('state'),
-    plan: sessionPlanSchema.pick({ installationId: true, sequence: true }).nullable(),
+    /** The newest plan of each installation that has data on the watch. The last one is in use. */
+    plans: z.array(sessionPlanSchema.pick({ installationId: true, sequence: true })),
     isPermissionMissing: z.boolean(),
   }),
   z.object({ type: z.literal('night'), night: nightResultSchema }),
@@ -32,7 +33,7 @@ const watchMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type WatchMessage = z.infer<typeof watchMessageSchema>;
 
-export type DecodeResult<Message> = { ok: true; message: Message } | { ok: false; error: string };
+type DecodeResult<Message> = { ok: true; message: Message } | { ok: false; error: string };
 
 const envelopeSchema = z.object({ version: z.literal(PROTOCOL_VERSION), message: z.unknown() });
 

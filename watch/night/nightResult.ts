@@ -1,0 +1,76 @@
+import { encodeEpochs } from '@/src/domain/epochColumns';
+import type { CueEvent, EndReason, Epoch, NightResult } from '@/src/domain/nightRecords';
+import { getNightDate } from '@/src/domain/nightSchedule';
+import { EPOCH_MS, MINUTE_MS } from '@/src/domain/time';
+import { updateCalibration } from '@/watch/staging/calibration';
+
+import { areCuesDisabled, countAwakenings, getCueGapMin } from './cueGate';
+import { findAwakePeriod, type NightState } from './nightState';
+
+const SLEEP_ONSET_EPOCH_COUNT = 3;
+const EPOCH_MINUTES = EPOCH_MS / MINUTE_MS;
+
+function isAsleep({ stage }: Epoch): boolean {
+  return stage !== null && stage !== 'wake';
+}
+
+function computeLatencyMin(epochs: readonly Epoch[]): number | null {
+  const onsetIndex = epochs.findIndex((_, index) => {
+    const candidates = epochs.slice(index, index + SLEEP_ONSET_EPOCH_COUNT);
+    return candidates.filter(isAsleep).length === SLEEP_ONSET_EPOCH_COUNT;
+  });
+  return onsetIndex === -1 ? null : onsetIndex * EPOCH_MINUTES;
+}
+
+function buildCueEvents({ header, cues }: NightState): CueEvent[] {
+  return cues.map((cue, index) => ({
+    id: `${header.sessionId}-${index + 1}`,
+    sessionId: header.sessionId,
+    at: header.startAt + cue.epochIndex * EPOCH_MS,
+    rhythm: header.plan.rhythm,
+    strength: header.plan.strength,
+    outcome: cue.outcome ?? 'noWake',
+    nextGapMin: getCueGapMin(cues.slice(0, index + 1)),
+  }));
+}
+
+export function buildNightResult(
+  state: NightState,
+  endReason: EndReason,
+  endAt: number,
+): NightResult {
+  const { header, schedule, epochs, cues } = state;
+  const { plan, startAt, timeZone } = header;
+  const date = getNightDate(startAt, timeZone);
+  const wbtbPeriod = findAwakePeriod(state, 'wbtb');
+
+  return {
+    installationId: plan.installationId,
+    session: {
+      id: header.sessionId,
+      planId: plan.id,
+      date,
+      timeZone,
+      startAt,
+      endAt,
+      wakeAt: schedule.wakeAt,
+      cueWindowStart: schedule.cueWindowStart,
+      status: 'ended',
+      endReason,
+      latencyMin: computeLatencyMin(epochs),
+      remMinutes: epochs.filter(({ stage }) => stage === 'rem').length * EPOCH_MINUTES,
+      sleepMinutes: epochs.filter(isAsleep).length * EPOCH_MINUTES,
+      rhythm: plan.rhythm,
+      strength: plan.strength,
+      cueCount: cues.length,
+      awakenings: countAwakenings(cues),
+      cuesDisabled: areCuesDisabled(cues),
+      wbtbInterval: wbtbPeriod
+        ? { startAt: wbtbPeriod.startAt, endAt: wbtbPeriod.endAt ?? endAt }
+        : null,
+    },
+    epochs: encodeEpochs(epochs),
+    cues: buildCueEvents(state),
+    calibration: updateCalibration(header.calibration, epochs, date),
+  };
+}
