@@ -19,6 +19,10 @@ export interface Recording {
   stages: (Stage | null)[] | null;
 }
 
+export interface LabeledRecording extends Recording {
+  stages: (Stage | null)[];
+}
+
 export function isLastRowOfSpan(rowIndex: number): boolean {
   return rowIndex % ROWS_PER_SPAN === ROWS_PER_SPAN - 1;
 }
