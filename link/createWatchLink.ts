@@ -86,23 +86,32 @@ export function createWatchLink({ transport, keyValueStore, clock }: WatchLinkOp
     }
   }
 
-  async function processInboxMessage({ id, body, receivedAt }: InboxMessage): Promise<void> {
+  /** Returns whether the message can leave the inbox. */
+  async function handleInboxMessage({ id, body, receivedAt }: InboxMessage): Promise<boolean> {
     const decoded = decodeWatchMessage(body);
-    if (decoded.ok) {
-      const { message } = decoded;
-      if (message.type === 'night' && !(await deliverNight(message.night))) return;
-      await recordMessage(message, receivedAt);
-    } else {
+    if (!decoded.ok) {
       console.warn(`Discarded watch message ${id}: ${decoded.error}`);
+      return true;
     }
-    await transport.removeInboxMessage(id);
+    const { message } = decoded;
+    try {
+      if (message.type === 'night' && !(await deliverNight(message.night))) return false;
+      await recordMessage(message, receivedAt);
+      return true;
+    } catch (error) {
+      logFailure(error);
+      return false;
+    }
   }
 
   function processInbox(): Promise<void> {
     return inboxMutex.runExclusive(async () => {
-      // A message that fails stays in the inbox and does not block later ones.
+      // The watch repeats a night until it is acknowledged; one copy is enough to retry from.
+      const retainedBodies = new Set<string>();
       for (const message of await transport.readInbox()) {
-        await processInboxMessage(message).catch(logFailure);
+        const isDone = retainedBodies.has(message.body) || (await handleInboxMessage(message));
+        if (isDone) await transport.removeInboxMessage(message.id);
+        else retainedBodies.add(message.body);
       }
     });
   }

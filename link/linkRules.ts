@@ -35,7 +35,8 @@ export function applyWatchMessage(
   message: WatchMessage,
   receivedAt: number,
 ): LinkState {
-  const state = { ...previousState, lastHeardAt: receivedAt };
+  const lastHeardAt = Math.max(previousState.lastHeardAt ?? receivedAt, receivedAt);
+  const state = { ...previousState, lastHeardAt };
   if (message.type === 'eraseAck') {
     state.pendingEraseIds = state.pendingEraseIds.filter((id) => id !== message.installationId);
   }
@@ -94,7 +95,7 @@ export function deriveStatus(
     state: missingReason ? 'missing' : connectedState,
     missingReason,
     planDelivery: getPlanDelivery(state),
-    lastHeardAt: state.lastHeardAt,
+    lastHeardAt: state.lastHeardAt === null ? null : Math.min(state.lastHeardAt, now),
     isErasePending: state.pendingEraseIds.length > 0,
   };
 }

@@ -169,6 +169,7 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
       }
     },
     handleTick(readings, device) {
+      practice.advancePractice(device.monotonicMs);
       if (pendingPress && device.monotonicMs > pendingPress.deadlineMs) pendingPress = null;
       if (pendingPress && !isPromptNeeded(device)) performPress(pendingPress, device);
       if (pendingStart && isPermissionDenied(device)) abortStart('permission');

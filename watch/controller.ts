@@ -86,7 +86,7 @@ export function createController(
   }
 
   function eraseInstallation(installationId: string): void {
-    if (store.getProfiles().some(({ plan }) => plan.installationId === installationId)) {
+    if (store.getActiveProfile()?.plan.installationId === installationId) {
       bedtime.resetState();
     }
     const header = session?.state.header;

@@ -27,6 +27,11 @@ function getStatusText(state: NightState, device: DeviceState): string {
   return `Cues from ${formatClockTime(cueWindowStart, device)}`;
 }
 
+function getAwakeText(state: NightState): string {
+  if (state.lastSaved.at >= state.schedule.wakeAt) return 'Stop when you are ready for your report';
+  return `Cues wait until you lie still for ${RESUME_STILL_MIN} min`;
+}
+
 /** W2. */
 export function buildRunningScreen(session: NightSession, device: DeviceState): Screen {
   const { state } = session;
@@ -61,10 +66,7 @@ export function buildRunningScreen(session: NightSession, device: DeviceState): 
       return {
         id: 'awake',
         isDimmed: true,
-        lines: [
-          clockLine,
-          { style: 'caption', text: `Cues wait until you lie still for ${RESUME_STILL_MIN} min` },
-        ],
+        lines: [clockLine, { style: 'caption', text: getAwakeText(state) }],
         buttons: [createButton('stop')],
       };
     default:

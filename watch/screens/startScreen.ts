@@ -76,9 +76,10 @@ function buildReadinessLines(
   }
   const guardAt = predictBatteryGuardAt(device, plan.batteryGuardPct, drainRates);
   if (guardAt !== null && guardAt < schedule.wakeAt) {
+    const alarmNote = plan.wakeAlarmEnabled ? ', before your alarm' : '';
     return buildWarning(
       'Charge may not last the night',
-      `Likely to stop around ${formatClockTime(guardAt, device)}.`,
+      `Likely to stop around ${formatClockTime(guardAt, device)}${alarmNote}.`,
     );
   }
   return [];

@@ -21,6 +21,8 @@ const LEVEL_STEP_G = 5 / 128;
 const MAX_LEVEL = 129;
 const COUNT_OFFSET = 18;
 const COUNT_SCALE = 3.07;
+export const MAX_ACTIVITY_COUNT =
+  ((ACTIVITY_SPAN_MS / SECOND_MS) * MAX_LEVEL - COUNT_OFFSET) * COUNT_SCALE;
 
 type Samples = Pick<AccelerationBatch, 'monotonicMs' | 'z'>;
 

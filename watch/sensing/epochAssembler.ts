@@ -1,7 +1,7 @@
 import { EPOCH_MS, SECOND_MS } from '@/src/domain/time';
 import type { ActivityCount, SensorReadings } from '@/watch/hostProtocol';
 
-import { type ActivityCounter, createActivityCounter } from './activityCount';
+import { type ActivityCounter, createActivityCounter, MAX_ACTIVITY_COUNT } from './activityCount';
 import { ACTIVITY_SPAN_MS, type EpochSignals, HEART_RATE_SLOT_MS } from './epochSignals';
 
 const MIN_PLAUSIBLE_BPM = 25;
@@ -51,8 +51,9 @@ export function createEpochAssembler(originMs: number, firstEpochIndex: number):
   }
 
   function addCount({ monotonicMs, count }: ActivityCount): void {
+    if (!Number.isFinite(count) || count < 0) return;
     // A span's end time is exclusive.
-    if (Number.isFinite(count) && count >= 0) setSlot('activityCounts', monotonicMs - 1, count);
+    setSlot('activityCounts', monotonicMs - 1, Math.min(count, MAX_ACTIVITY_COUNT));
   }
 
   return {
