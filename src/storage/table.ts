@@ -133,6 +133,14 @@ export class Table<Row> {
     }
   }
 
+  /** Removes the copy that an interrupted move left in a lower page. */
+  async removeSupersededRows(): Promise<void> {
+    for (const [pageIndex, { rowById }] of this.pageByIndex) {
+      const ids = [...rowById.keys()].filter((id) => this.getRow(id) !== rowById.get(id));
+      if (ids.length > 0) await this.removeFromPage(pageIndex, ids);
+    }
+  }
+
   private async updateRow(row: Row): Promise<void> {
     const id = this.definition.getId(row);
     const pageIndex = this.locationById.get(id)?.pageIndex;

@@ -6,6 +6,7 @@ import { mergeDuplicateSigns } from './signOperations';
 /** Completes or undoes multi-key operations that were interrupted. Requires the full history. */
 export async function repairInterruptedWrites(database: Database): Promise<void> {
   const { entries, entryTags, sessions, signs } = database.tables;
+  await entries.removeSupersededRows();
   await purgeDeletedNights(database);
 
   // A row is an orphan only if its parent cannot be among quarantined data.

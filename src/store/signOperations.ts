@@ -31,30 +31,39 @@ export async function removeSign(tables: Tables, signId: string): Promise<void> 
   await tables.entryTags.removeWhere((tag) => tag.signId === signId);
 }
 
+function copyTags({ entryTags }: Tables, sourceId: string, targetId: string): Promise<void> {
+  const sourceTags = entryTags.getRows().filter(({ signId }) => signId === sourceId);
+  return entryTags.addMissingRows(sourceTags.map(({ entryId }) => ({ entryId, signId: targetId })));
+}
+
 async function mergeSign(tables: Tables, sourceId: string, targetId: string): Promise<void> {
-  const { entryTags } = tables;
-  const targetTags = entryTags
-    .getRows()
-    .filter(({ signId }) => signId === sourceId)
-    .map(({ entryId }) => ({ entryId, signId: targetId }));
-  await entryTags.addMissingRows(targetTags);
+  await copyTags(tables, sourceId, targetId);
   await removeSign(tables, sourceId);
 }
 
-/** Storing the name is the commit point: `mergeDuplicateSigns` completes an interrupted merge. */
 export async function renameOrMergeSign(
   tables: Tables,
   signId: string,
   name: string,
 ): Promise<void> {
-  if (!tables.signs.hasRow(signId)) return;
+  const { entryTags, signs } = tables;
+  if (!signs.hasRow(signId)) return;
   const key = getSignKey(name);
-  const target = tables.signs
+  const target = signs
     .getRows()
     .find((sign) => sign.id !== signId && getSignKey(sign.name) === key);
 
-  await tables.signs.saveRows([{ id: signId, name: target?.name ?? normalizeSignName(name) }]);
-  if (target) await mergeSign(tables, signId, target.id);
+  if (!target) {
+    await signs.saveRows([{ id: signId, name: normalizeSignName(name) }]);
+  } else if (entryTags.hasQuarantinedData()) {
+    // Quarantined tags may refer to the sign, so it stays and only the readable tags move.
+    await copyTags(tables, signId, target.id);
+    await entryTags.removeWhere((tag) => tag.signId === signId);
+  } else {
+    // Storing the name is the commit point: `mergeDuplicateSigns` completes an interrupted merge.
+    await signs.saveRows([{ id: signId, name: target.name }]);
+    await mergeSign(tables, signId, target.id);
+  }
 }
 
 /** Duplicates remain after an interrupted merge, or a save while the signs were unreadable. */

@@ -1,0 +1,172 @@
+import { readStoredRows } from '@/dev/storage/inspectStorage';
+import { MemoryKeyValueStore } from '@/dev/storage/memoryKeyValueStore';
+import { createDraft, createEntry, createNight, PLAN_INPUT } from '@/dev/storage/recordFactories';
+import { launchApp, launchOnboardedApp } from '@/dev/storage/testApp';
+
+let initialApp;
+beforeAll(async () => {
+  initialApp = await launchOnboardedApp();
+  await initialApp.actions.sendPlan(PLAN_INPUT);
+  await initialApp.deliverNight('night');
+  await initialApp.actions.saveCueAnswer('night', 'inDream');
+  await initialApp.actions.saveEntry(createDraft({ signNames: ['teeth'] }));
+  await initialApp.actions.saveDraft(createDraft({ id: 'draft' }));
+});
+
+function getKey(name) {
+  return `dreamwick/data/${name}`;
+}
+
+function launchWithValue(name, value) {
+  return launchApp(
+    new MemoryKeyValueStore({ ...initialApp.storage.getSnapshot(), [getKey(name)]: value }),
+  );
+}
+
+function launchWithReadFault(...names) {
+  const storage = new MemoryKeyValueStore(initialApp.storage.getSnapshot());
+  for (const name of names) storage.unreadableKeys.add(getKey(name));
+  return launchApp(storage);
+}
+
+function deliverNewNight(app) {
+  return app.deliverResult(
+    createNight(initialApp.state.settings.installationId, 'new-night', '2027-01-09'),
+  );
+}
+
+async function writeToEveryTable(app) {
+  await app.actions.updateSettings({ rhythm: 'B' });
+  await app.actions.sendPlan(PLAN_INPUT);
+  await deliverNewNight(app);
+  await app.actions.saveCueAnswer('new-night', 'wokeMe');
+  await app.actions.saveDraft(createDraft({ id: 'new-entry' }));
+  await app.actions.saveEntry(createDraft({ id: 'new-entry', signNames: ['teeth'] }));
+  await app.actions.dismissQuarantineNotice();
+}
+
+describe.each([
+  'settings',
+  'plans',
+  'planCounter',
+  'sessions',
+  'cueEvents',
+  'cueFeedback',
+  'calibration',
+  'entries',
+  'signs',
+  'entryTags',
+  'drafts',
+])('an unreadable %s key', (name) => {
+  describe.each([
+    ['the read throws', () => launchWithReadFault(name)],
+    ['the JSON is truncated', () => launchWithValue(name, '[{"id":"entry","bo')],
+    ['the JSON is not an array', () => launchWithValue(name, 'null')],
+  ])('when %s', (_, launch) => {
+    test('is reported while the rest opens', async () => {
+      expect((await launch()).state).toMatchObject({
+        loadStatus: 'ready',
+        historyStatus: 'ready',
+        quarantinedCount: 1,
+      });
+    });
+
+    test('keeps its value through later writes', async () => {
+      const app = await launch();
+      const value = app.storage.getSnapshot()[getKey(name)];
+      expect(app.storage.writeCount).toBe(0);
+      await writeToEveryTable(app);
+      expect(app.storage.getSnapshot()[getKey(name)]).toBe(value);
+    });
+  });
+
+  test('returns with its links, beside newer data, once it is readable again', async () => {
+    const app = await launchWithReadFault(name);
+    await writeToEveryTable(app);
+    const recoveredApp = await app.relaunch();
+    expect(recoveredApp.state).toMatchObject({
+      settings: { ...initialApp.state.settings, rhythm: 'B' },
+      plan: { sequence: 2 },
+      sessions: [{ id: 'new-night' }, { id: 'night' }],
+      entries: [{ id: 'entry', sessionId: 'night' }, { id: 'new-entry' }],
+      signs: [{ name: 'teeth' }],
+      drafts: [{ id: 'draft' }],
+    });
+    expect(['entry', 'new-entry'].map((id) => recoveredApp.getSignNames(id))).toEqual([
+      ['teeth'],
+      ['teeth'],
+    ]);
+    expect((await recoveredApp.actions.loadNightDetail('night')).cues).toHaveLength(2);
+  });
+});
+
+describe('an invalid row', () => {
+  const invalidRow = { id: 'entry', body: 'The only copy', vividness: 'high' };
+  const value = JSON.stringify([invalidRow, createEntry({ id: 'valid' })]);
+
+  test('is reported while the other rows of its key open', async () => {
+    const app = await launchWithValue('entries', value);
+    expect(app.state).toMatchObject({ quarantinedCount: 1, entries: [{ id: 'valid' }] });
+  });
+
+  test('is kept when its key is rewritten', async () => {
+    const app = await launchWithValue('entries', value);
+    await app.actions.deleteEntry('valid');
+    expect(readStoredRows(app.storage, 'entries')).toEqual([invalidRow]);
+  });
+
+  test('keeps the tags that refer to it', async () => {
+    const app = await launchWithValue('entries', value);
+    expect(readStoredRows(app.storage, 'entryTags')).toMatchObject([{ entryId: 'entry' }]);
+  });
+
+  test('is not reported again after the notice is dismissed', async () => {
+    const app = await launchWithValue('entries', value);
+    await app.actions.dismissQuarantineNotice();
+    expect((await app.relaunch()).state.quarantinedCount).toBe(0);
+  });
+
+  test('is reported if it appears after the notice was dismissed', async () => {
+    const app = await launchWithValue('entries', value);
+    await app.actions.dismissQuarantineNotice();
+    await app.storage.setItem(getKey('entries'), JSON.stringify([invalidRow, 42]));
+    expect((await app.relaunch()).state.quarantinedCount).toBe(1);
+  });
+});
+
+test('unreadable epochs are reported when the night is opened', async () => {
+  const app = await launchWithValue('epochs/night', '{"stages":"ww"}');
+  await expect(app.actions.loadEpochs('night')).rejects.toThrow('unreadable');
+  expect(app.state.quarantinedCount).toBe(1);
+});
+
+test('an edit keeps the tags of unreadable signs', async () => {
+  const app = await launchWithReadFault('signs');
+  await app.actions.saveEntry(createDraft({ signNames: ['water'] }));
+  expect((await app.relaunch()).getSignNames('entry')).toEqual(['teeth', 'water']);
+});
+
+test('a merge keeps the sign that unreadable tags refer to', async () => {
+  const app = await launchWithReadFault('entryTags');
+  await app.actions.saveEntry(createDraft({ id: 'new-entry', signNames: ['tooth'] }));
+  await app.actions.renameSign(initialApp.state.signs[0].id, 'tooth');
+  expect((await app.relaunch()).getSignNames('entry')).toEqual(['teeth']);
+});
+
+test('unreadable settings take the installation id from the newest plan', async () => {
+  const app = await launchWithReadFault('settings');
+  expect(app.state.settings).toEqual(initialApp.state.settings);
+});
+
+test('a night is stored when the installation id cannot be read from any key', async () => {
+  const app = await launchWithReadFault('settings', 'plans');
+  await app.actions.completeOnboarding();
+  await deliverNewNight(app);
+  expect(app.state.sessions[0].id).toBe('new-night');
+});
+
+test('the plan counter continues when the plans are unreadable', async () => {
+  const app = await launchWithReadFault('plans');
+  await app.actions.sendPlan(PLAN_INPUT);
+  expect(app.sentPlans).toMatchObject([{ sequence: 2 }]);
+});
