@@ -1,0 +1,45 @@
+import { HOUR_MS } from './time';
+
+// The hours of the local day at which the app's appearance and Home's suggestion change.
+const NIGHT_WAKING_START_HOUR = 2;
+const MORNING_START_HOUR = 5;
+const DARK_END_HOUR = 7;
+const RECALL_END_HOUR = 11;
+const AFTERNOON_START_HOUR = 12;
+const EVENING_START_HOUR = 18;
+const DARK_START_HOUR = 21;
+
+/** A plan younger than this counts as sent for the coming night. */
+const RECENT_PLAN_MS = 8 * HOUR_MS;
+
+export function isNighttime(now: number): boolean {
+  const hour = new Date(now).getHours();
+  return hour >= DARK_START_HOUR || hour < DARK_END_HOUR;
+}
+
+export function getGreeting(now: number): string {
+  const hour = new Date(now).getHours();
+  if (hour < MORNING_START_HOUR) return 'In the quiet hours';
+  if (hour < AFTERNOON_START_HOUR) return 'Good morning';
+  return hour < EVENING_START_HOUR ? 'Good afternoon' : 'Good evening';
+}
+
+export type NextStep = 'catchDream' | 'train' | 'plan' | 'rehearse';
+
+export interface DayProgress {
+  /** Today has an entry or is marked "No dream remembered". */
+  isMorningRecorded: boolean;
+  planCreatedAt: number | null;
+  isWatchPaired: boolean;
+}
+
+export function chooseNextStep(now: number, progress: DayProgress): NextStep {
+  const hour = new Date(now).getHours();
+  if (hour >= EVENING_START_HOUR || hour < NIGHT_WAKING_START_HOUR) {
+    const hasRecentPlan =
+      progress.planCreatedAt !== null && now - progress.planCreatedAt < RECENT_PLAN_MS;
+    return hasRecentPlan || !progress.isWatchPaired ? 'rehearse' : 'plan';
+  }
+  if (hour < MORNING_START_HOUR) return 'catchDream';
+  return hour < RECALL_END_HOUR && !progress.isMorningRecorded ? 'catchDream' : 'train';
+}
