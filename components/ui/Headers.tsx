@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { navigateBack } from '@/src/navigation/navigateBack';
 import { MIN_TOUCH_SIZE, PAGE_PADDING } from '@/src/theme/metrics';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { navigateBack } from './navigateBack';
 import { Column, Row } from './Stack';
 
 interface HeaderProps {

@@ -8,16 +8,17 @@ import { Column, Row } from './Stack';
 interface ListCardProps {
   title: string;
   details: readonly string[];
-  excerpt?: string;
   /** A figure or badge, shown before the chevron. */
   accessory?: ReactNode;
   onPress(): void;
+  /** Shown at full width below the title row. */
+  children?: ReactNode;
 }
 
-export function ListCard({ title, details, excerpt, accessory, onPress }: ListCardProps) {
+export function ListCard({ title, details, accessory, onPress, children }: ListCardProps) {
   return (
     <Card onPress={onPress}>
-      <Column gap={6}>
+      <Column>
         <Row>
           <Column gap={2} isFlexible>
             <AppText variant="strong" numberOfLines={2}>
@@ -30,11 +31,7 @@ export function ListCard({ title, details, excerpt, accessory, onPress }: ListCa
           {accessory}
           <Icon name="chevron-forward" size={16} color="inkSecondary" />
         </Row>
-        {excerpt ? (
-          <AppText variant="note" color="inkSecondary" numberOfLines={2}>
-            {excerpt}
-          </AppText>
-        ) : null}
+        {children}
       </Column>
     </Card>
   );

@@ -10,7 +10,7 @@ interface SegmentedControlProps<Option> {
   label: string;
   options: readonly Option[];
   value: Option;
-  onChange(option: Option): void;
+  onChange(option: NoInfer<Option>): void;
   formatOption(option: Option): string;
 }
 

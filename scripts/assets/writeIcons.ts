@@ -45,7 +45,9 @@ function createIconSvg({ markScale, background, isMonochrome }: IconDefinition):
 
 export function writeIcons(outputDirectory: string): void {
   for (const [name, icon] of Object.entries(ICONS)) {
-    const renderer = new Resvg(createIconSvg(icon), { fitTo: { mode: 'width', value: icon.sizePx } });
+    const renderer = new Resvg(createIconSvg(icon), {
+      fitTo: { mode: 'width', value: icon.sizePx },
+    });
     writeFileSync(join(outputDirectory, `${name}.png`), renderer.render().asPng());
   }
 }

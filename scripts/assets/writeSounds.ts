@@ -24,10 +24,14 @@ function sampleTone(pitchHz: number, elapsedS: number): number {
 }
 
 export function synthesizeRhythm(rhythm: Rhythm): Uint8Array {
-  const beatTimesS = RHYTHM_DEFINITIONS[rhythm].beatOffsetsMs.map((offsetMs) => offsetMs / SECOND_MS);
+  const beatTimesS = RHYTHM_DEFINITIONS[rhythm].beatOffsetsMs.map(
+    (offsetMs) => offsetMs / SECOND_MS,
+  );
   const sampleCount = Math.round((Math.max(...beatTimesS) + TAIL_S) * SAMPLE_RATE_HZ);
   const samples = Array.from({ length: sampleCount }, (_, index) => {
-    const tones = beatTimesS.map((beatS) => sampleTone(PITCHES_HZ[rhythm], index / SAMPLE_RATE_HZ - beatS));
+    const tones = beatTimesS.map((beatS) =>
+      sampleTone(PITCHES_HZ[rhythm], index / SAMPLE_RATE_HZ - beatS),
+    );
     return Math.round(PEAK_AMPLITUDE * tones.reduce((sum, tone) => sum + tone));
   });
 
@@ -38,6 +42,9 @@ export function synthesizeRhythm(rhythm: Rhythm): Uint8Array {
 
 export function writeSounds(outputDirectory: string): void {
   for (const rhythm of RHYTHMS) {
-    writeFileSync(join(outputDirectory, `rhythm-${rhythm.toLowerCase()}.wav`), synthesizeRhythm(rhythm));
+    writeFileSync(
+      join(outputDirectory, `rhythm-${rhythm.toLowerCase()}.wav`),
+      synthesizeRhythm(rhythm),
+    );
   }
 }

@@ -4,8 +4,7 @@ import type { AppActions, AppState, AppStore } from '@/src/store/types';
 
 import { createRequiredContext } from './createRequiredContext';
 
-const [AppStoreContext, useAppStore] = createRequiredContext<AppStore>('AppStoreContext');
-export { AppStoreContext };
+export const [AppStoreContext, useAppStore] = createRequiredContext<AppStore>('AppStoreContext');
 
 export function useAppState<Value>(selectValue: (state: AppState) => Value): Value {
   return useStore(useAppStore().state, selectValue);
@@ -13,4 +12,8 @@ export function useAppState<Value>(selectValue: (state: AppState) => Value): Val
 
 export function useAppActions(): AppActions {
   return useAppStore().actions;
+}
+
+export function useIsHistoryReady(): boolean {
+  return useAppState((state) => state.historyStatus === 'ready');
 }

@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 
 import type { WatchStatus } from '@/src/services/watchLink';
 
-import { useIsForeground } from './useIsForeground';
+import { useIsForeground } from './useScreenLifecycle';
 import { useServices } from './useServices';
 
 const POLL_INTERVAL_MS = 1000;

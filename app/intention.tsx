@@ -1,0 +1,1 @@
+export { IntentionScreen as default } from '@/components/intention/IntentionScreen';

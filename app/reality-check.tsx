@@ -1,0 +1,1 @@
+export { RealityCheckScreen as default } from '@/components/training/RealityCheckScreen';

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { type Control, useWatch } from 'react-hook-form';
+
+import { NightListCard } from '@/components/nights/NightListCard';
+import { Section } from '@/components/ui/Section';
+import type { EntryFormValues } from '@/src/domain/inputRules';
+import { useAppState } from '@/src/hooks/useAppStore';
+import { navigateBack } from '@/src/navigation/navigateBack';
+
+interface LinkedNightSectionProps {
+  control: Control<EntryFormValues>;
+  fromSessionId: string | undefined;
+}
+
+export function LinkedNightSection({ control, fromSessionId }: LinkedNightSectionProps) {
+  const [entryId, sessionId] = useWatch({ control, name: ['id', 'sessionId'] });
+  const sessions = useAppState((state) => state.sessions);
+  const session = sessions.find(({ id }) => id === sessionId);
+  if (!session) return null;
+
+  // A report and its dream return to each other, so one entry never has two editors in the stack.
+  const openReport = () =>
+    session.id === fromSessionId
+      ? navigateBack()
+      : router.push({ pathname: '/nights/[id]', params: { id: session.id, fromEntryId: entryId } });
+
+  return (
+    <Section title="That night">
+      <NightListCard session={session} onPress={openReport} />
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+
+import { DraftCards } from '@/components/journal/DraftCards';
+import { TabHeader } from '@/components/ui/Headers';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { getGreeting } from '@/src/domain/timeOfDayRules';
+import { useClockValue } from '@/src/hooks/useClock';
+import { useWatchStatus } from '@/src/hooks/useWatchStatus';
+
+import { HomeActions } from './HomeActions';
+import { HomeNotices } from './HomeNotices';
+import { LastReportSection } from './LastReportSection';
+import { TonightCard } from './TonightCard';
+import { WeekSection } from './WeekSection';
+
+export function HomeScreen() {
+  const greeting = useClockValue(getGreeting);
+  const status = useWatchStatus();
+  const isWatchSupported = status?.missingReason !== 'unsupported';
+
+  const header = (
+    <TabHeader
+      caption={greeting}
+      title="Dreamwick"
+      accessory={
+        <IconButton
+          icon="notifications-outline"
+          label="Reminders"
+          onPress={() => router.push('/reminders')}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      <HomeNotices isErasePending={status?.isErasePending ?? false} />
+      <TonightCard status={status} />
+      <HomeActions
+        isWatchSupported={isWatchSupported}
+        isWatchPaired={isWatchSupported && status?.missingReason !== 'unpaired'}
+      />
+      <DraftCards />
+      <WeekSection />
+      {isWatchSupported && <LastReportSection />}
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Divider } from '@/components/ui/Card';
+import { Quantity } from '@/components/ui/Figure';
+import { Icon } from '@/components/ui/Icon';
+import { NightCard } from '@/components/ui/NightCard';
+import { Column, Row } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
+import { getLocalTimeZone, toCalendarDate } from '@/src/domain/calendar';
+import type { SessionPlan } from '@/src/domain/records';
+import { RHYTHM_DEFINITIONS, STRENGTH_DEFINITIONS } from '@/src/domain/rhythms';
+import { useAppState } from '@/src/hooks/useAppStore';
+import { useToday } from '@/src/hooks/useClock';
+import { useDateFormatters } from '@/src/hooks/useDateFormatters';
+import type { WatchStatus } from '@/src/services/watchLink';
+
+import { describeWatchStatus } from './watchStatusText';
+
+export function TonightCard({ status }: { status: WatchStatus | null }) {
+  const plan = useAppState((state) => state.plan);
+  const intention = useAppState((state) => state.settings.intention);
+  const { badge, advice } = describeWatchStatus(status);
+
+  return (
+    <NightCard>
+      <Row isSpread isWrapping>
+        <AppText role="heading" variant="overline" color="inkSecondary">
+          Tonight
+        </AppText>
+        <Badge {...badge} />
+      </Row>
+      <Column gap={4}>
+        {plan ? (
+          <PlanSummary plan={plan} />
+        ) : (
+          <AppText variant="title">
+            {status?.missingReason === 'unsupported' ? 'Set your intention' : 'No plan yet'}
+          </AppText>
+        )}
+        {status && <DeliveryLine status={status} />}
+        {status && advice && <AppText variant="note">{advice}</AppText>}
+      </Column>
+      <Column gap={6}>
+        <Divider />
+        <Touchable aria-label={`Intention: ${intention}`} onPress={() => router.push('/intention')}>
+          <Row gap={10}>
+            <Icon name="flame" size={16} color="ember" />
+            <Column isFlexible>
+              <AppText variant="note" numberOfLines={2}>
+                “{intention}”
+              </AppText>
+            </Column>
+            <Icon name="chevron-forward" size={16} color="inkSecondary" />
+          </Row>
+        </Touchable>
+      </Column>
+    </NightCard>
+  );
+}
+
+function PlanSummary({ plan }: { plan: SessionPlan }) {
+  const { formatTimeOfDay } = useDateFormatters();
+  const details = [
+    plan.wakeAlarmEnabled ? 'Wake-up buzz' : 'No alarm',
+    RHYTHM_DEFINITIONS[plan.rhythm].name,
+    STRENGTH_DEFINITIONS[plan.strength].name,
+  ];
+  if (plan.wbtbEnabled && plan.wbtbTime)
+    details.push(`Wake Back to Bed at ${formatTimeOfDay(plan.wbtbTime)}`);
+
+  return (
+    <>
+      <Quantity variant="hero" text={formatTimeOfDay(plan.wakeTime)} />
+      <AppText variant="note" color="inkSecondary">
+        {details.join(' · ')}
+      </AppText>
+    </>
+  );
+}
+
+function DeliveryLine({ status: { planDelivery, lastHeardAt } }: { status: WatchStatus }) {
+  const { formatTime, formatDate } = useDateFormatters();
+  const today = useToday();
+
+  const parts = [];
+  if (planDelivery !== 'none') {
+    parts.push(planDelivery === 'onWatch' ? 'Plan is on your watch' : 'Plan is waiting to send');
+  }
+  if (lastHeardAt !== null) {
+    const date = toCalendarDate(lastHeardAt);
+    const time = formatTime(lastHeardAt, getLocalTimeZone(lastHeardAt));
+    parts.push(`Last heard ${date === today ? time : `${formatDate(date, 'short')}, ${time}`}`);
+  }
+
+  if (parts.length === 0) return null;
+  return (
+    <AppText variant="note" color="inkSecondary">
+      {parts.join(' · ')}
+    </AppText>
+  );
+}

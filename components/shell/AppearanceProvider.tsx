@@ -1,0 +1,39 @@
+import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { isNighttime } from '@/src/domain/timeOfDayRules';
+import { useAppState } from '@/src/hooks/useAppStore';
+import { useClockValue } from '@/src/hooks/useClock';
+import { ColorContext } from '@/src/theme/colorContext';
+import { DARK_COLORS, LIGHT_COLORS } from '@/src/theme/colors';
+
+/** Automatic appearance follows the system by day and is always dark at night. */
+export function AppearanceProvider({ children }: PropsWithChildren) {
+  const appearance = useAppState((state) => state.settings.appearance);
+  const isSystemDark = useColorScheme() === 'dark';
+  const isNight = useClockValue(isNighttime);
+  const isDark = appearance === 'automatic' ? isSystemDark || isNight : appearance === 'dark';
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      ...DefaultTheme.colors,
+      background: colors.page,
+      card: colors.surface,
+      border: colors.hairline,
+    },
+  };
+
+  return (
+    <ColorContext value={colors}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        {children}
+      </ThemeProvider>
+    </ColorContext>
+  );
+}
