@@ -1,0 +1,10 @@
+const { name, slug, version } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  experiments: { reactCompiler: true },
+};

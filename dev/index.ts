@@ -1,0 +1,32 @@
+import '@expo/metro-runtime';
+
+import { createWatchLink } from '@/link/createWatchLink';
+import type { Services } from '@/src/services/types';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createSimulation } from './simulation/createSimulation';
+import { BrowserDatePicker, BrowserTimePicker } from './simulator/BrowserPickers';
+import { Simulator } from './simulator/Simulator';
+
+const simulation = createSimulation();
+const { clock, notifications, store, watch } = simulation;
+
+const services: Services = {
+  keyValueStore: AsyncStorage,
+  watchLink: createWatchLink({
+    transport: watch.channel.transport,
+    keyValueStore: AsyncStorage,
+    clock,
+  }),
+  clock,
+  notifications,
+  requestSensorAccess: async () =>
+    store.getState().channel?.pairingState === 'unsupported' ? 'unsupported' : 'requested',
+  openSystemSettings: async () => store.setState({ areSystemSettingsOpen: true }),
+  TimePicker: BrowserTimePicker,
+  DatePicker: BrowserDatePicker,
+};
+
+registerRootComponent(() => createElement(Simulator, { simulation, services }));
