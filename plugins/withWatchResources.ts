@@ -1,0 +1,22 @@
+import { cp, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
+
+import { buildWatchBundle, WATCH_BUNDLE_NAME } from './buildWatchBundle';
+
+/** Writes the watch program and the rhythm sounds to a directory that the watch target bundles. */
+const withWatchResources: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'ios',
+    async (modConfig) => {
+      const { projectRoot } = modConfig.modRequest;
+      const outputDirectory = path.join(projectRoot, 'targets/watch/generated');
+      await rm(outputDirectory, { recursive: true, force: true });
+      await cp(path.join(projectRoot, 'assets/sounds'), outputDirectory, { recursive: true });
+      await writeFile(path.join(outputDirectory, WATCH_BUNDLE_NAME), await buildWatchBundle());
+      return modConfig;
+    },
+  ]);
+
+export default withWatchResources;
