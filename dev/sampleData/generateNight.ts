@@ -57,6 +57,7 @@ function simulateSleep(
 ): { epochs: Epoch[]; cues: Cue[] } {
   const stages = generateUncuedStages(random, options, times);
   const wbtbIndex = times.wbtbInterval && getEpochIndex(times, times.wbtbInterval.startAt);
+  const cueWindowOffsetMs = times.cueWindowStart - times.startAt;
   const generateEpoch = createEpochGenerator(random);
   const epochs: Epoch[] = [];
   const cues: Cue[] = [];
@@ -64,7 +65,7 @@ function simulateSleep(
   for (let index = 0; index < stages.length; index += 1) {
     if (index === wbtbIndex) {
       closeResponseWindow(cues, null);
-    } else if (isCueDue(epochs, cues, times.cueWindowStart - times.startAt)) {
+    } else if (epochs.at(-1)?.stage === 'rem' && isCueDue(epochs, cues, cueWindowOffsetMs)) {
       cues.push({ epochIndex: index, outcome: null });
       if (random.sampleBoolean(WAKE_PROBABILITY_BY_STRENGTH[options.strength])) {
         stages.fill('wake', index, index + random.sampleInteger(3, 7));

@@ -32,7 +32,7 @@ export class EpochStore {
   async addColumns(sessionId: string, columns: EpochColumns): Promise<void> {
     const key = getEpochsKey(sessionId);
     if (this.storedKeys.has(key)) return;
-    await this.keyValueStore.setItem(key, JSON.stringify(epochColumnsSchema.parse(columns)));
+    await this.keyValueStore.setItem(key, JSON.stringify(columns));
     this.storedKeys.add(key);
   }
 

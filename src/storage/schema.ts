@@ -23,6 +23,8 @@ export interface TableDefinition<Row> {
   rowSchema: z.ZodType<Row>;
   loadPhase: LoadPhase;
   getId(row: Row): string;
+  /** If set, the table indexes its rows by this foreign key. */
+  getParentId?(row: Row): string;
   /** If set, the pages that hold recent dates are also read at launch. */
   getDate?(row: Row): CalendarDate;
 }
@@ -67,6 +69,7 @@ export const TABLE_DEFINITIONS = {
   entryTags: defineTable(entryTagSchema, {
     loadPhase: 'history',
     getId: (tag) => `${tag.entryId}/${tag.signId}`,
+    getParentId: (tag) => tag.entryId,
   }),
   trainingSessions: defineTable(trainingSessionSchema, { loadPhase: 'history', getId, getDate }),
   noRecallMornings: defineTable(noRecallMorningSchema, {
@@ -78,7 +81,11 @@ export const TABLE_DEFINITIONS = {
     loadPhase: 'history',
     getId: (feedback) => feedback.sessionId,
   }),
-  cueEvents: defineTable(cueEventSchema, { loadPhase: 'history', getId }),
+  cueEvents: defineTable(cueEventSchema, {
+    loadPhase: 'history',
+    getId,
+    getParentId: (cue) => cue.sessionId,
+  }),
 
   /** Tombstones, which stop a repeated delivery from restoring a deleted night. */
   deletedSessions: defineTable(z.object({ id: idSchema }), { loadPhase: 'launch', getId }),

@@ -11,6 +11,7 @@ import {
   readJson,
   serializePage,
 } from './page';
+import { RowIndex } from './rowIndex';
 import type { TableDefinition } from './schema';
 
 /** In UTF-16 code units. A new row that would exceed it starts the next page. */
@@ -29,9 +30,8 @@ export class Table<Row> {
 
   private readonly pageByIndex = new Map<number, Page<Row>>();
   private readonly newestDateByIndex = new Map<number, CalendarDate>();
-  private readonly locationById = new Map<string, { row: Row; pageIndex: number }>();
+  private readonly rowIndex: RowIndex<Row>;
   private readonly unloadedIndexes: Set<number>;
-  private readonly changedRowById = new Map<string, Row>();
   private lastPageIndex: number;
 
   constructor(
@@ -40,6 +40,7 @@ export class Table<Row> {
     private readonly keyValueStore: KeyValueStore,
     storedPageIndexes: readonly number[],
   ) {
+    this.rowIndex = new RowIndex(definition);
     this.unloadedIndexes = new Set(storedPageIndexes);
     this.lastPageIndex = Math.max(-1, ...storedPageIndexes);
   }
@@ -75,15 +76,20 @@ export class Table<Row> {
   }
 
   hasRow(id: string): boolean {
-    return this.locationById.has(id);
+    return this.getRow(id) !== undefined;
   }
 
   getRow(id: string): Row | undefined {
-    return this.locationById.get(id)?.row;
+    return this.rowIndex.getRow(id);
   }
 
   getRows(): Row[] {
-    return Array.from(this.locationById.values(), ({ row }) => row);
+    return this.rowIndex.getRows();
+  }
+
+  /** Empty unless the definition has `getParentId`. */
+  getChildRows(parentId: string): readonly Row[] {
+    return this.rowIndex.getChildRows(parentId);
   }
 
   /** The newest date in each loaded page. Empty unless the definition has `getDate`. */
@@ -97,11 +103,11 @@ export class Table<Row> {
 
   /** The rows loaded, saved or removed since `clearChanges`, by id. */
   getChanges(): ReadonlyMap<string, Row> {
-    return this.changedRowById;
+    return this.rowIndex.changedRowById;
   }
 
   clearChanges(): void {
-    this.changedRowById.clear();
+    this.rowIndex.changedRowById.clear();
   }
 
   /** Inserts or replaces by id. Rejects before any write if a row is invalid. */
@@ -121,7 +127,11 @@ export class Table<Row> {
   }
 
   removeWhere(predicate: (row: Row) => boolean): Promise<void> {
-    return this.removeByIds(this.getRows().filter(predicate).map(this.definition.getId));
+    return this.removeRows(this.getRows().filter(predicate));
+  }
+
+  removeRows(rows: readonly Row[]): Promise<void> {
+    return this.removeByIds(rows.map(this.definition.getId));
   }
 
   async removeByIds(ids: readonly string[]): Promise<void> {
@@ -143,7 +153,7 @@ export class Table<Row> {
 
   private async updateRow(row: Row): Promise<void> {
     const id = this.definition.getId(row);
-    const pageIndex = this.locationById.get(id)?.pageIndex;
+    const pageIndex = this.rowIndex.getPageIndex(id);
     if (pageIndex === undefined) throw new Error(`Table ${this.name} has no row with id ${id}`);
 
     const page = copyPage(this.getPage(pageIndex));
@@ -196,16 +206,9 @@ export class Table<Row> {
 
   private cachePage(pageIndex: number, page: Page<Row>): void {
     for (const [id, row] of this.getPage(pageIndex).rowById) {
-      if (page.rowById.has(id) || this.locationById.get(id)?.pageIndex !== pageIndex) continue;
-      this.locationById.delete(id);
-      this.changedRowById.set(id, row);
+      if (!page.rowById.has(id)) this.rowIndex.deleteRow(id, row);
     }
-    for (const [id, row] of page.rowById) {
-      const location = this.locationById.get(id);
-      if (location && (location.row === row || location.pageIndex > pageIndex)) continue;
-      this.locationById.set(id, { row, pageIndex });
-      this.changedRowById.set(id, row);
-    }
+    for (const [id, row] of page.rowById) this.rowIndex.setRow(id, row, pageIndex);
     this.pageByIndex.set(pageIndex, page);
     this.lastPageIndex = Math.max(this.lastPageIndex, pageIndex);
 

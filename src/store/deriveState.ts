@@ -60,33 +60,30 @@ function mergeChanges<Row extends { id: string }>(
   return mergedRows.concat(unchangedRows.slice(index));
 }
 
+function findEntryIdsWithChanges({ entries, entryTags, signs }: Tables): Set<string> {
+  const entryIds = new Set(entries.getChanges().keys());
+  const hasRemovedSign = [...signs.getChanges().keys()].some((signId) => !signs.hasRow(signId));
+  const affectedTags = hasRemovedSign ? entryTags.getRows() : [];
+  for (const tag of [...affectedTags, ...entryTags.getChanges().values()])
+    entryIds.add(tag.entryId);
+  return entryIds;
+}
+
 /** Omits tags whose entry or sign is absent, so that every id in the state resolves. */
 function deriveSignIds(previous: SignIdsByEntryId, tables: Tables): SignIdsByEntryId {
   const { entries, entryTags, signs } = tables;
-  if (![entries, entryTags, signs].some(hasChanges)) return previous;
+  let updated: Map<string, readonly string[]> | null = null;
 
-  const tags = entryTags.getRows();
-  const changedTags = tags
-    .filter(({ signId }) => signs.getChanges().has(signId))
-    .concat([...entryTags.getChanges().values()]);
-  const affectedSignIds = new Map<string, string[]>();
-  for (const entryId of entries.getChanges().keys()) affectedSignIds.set(entryId, []);
-  for (const { entryId } of changedTags) affectedSignIds.set(entryId, []);
-  for (const { entryId, signId } of tags) {
-    const signIds = affectedSignIds.get(entryId);
-    if (signIds && entries.hasRow(entryId) && signs.hasRow(signId)) signIds.push(signId);
-  }
+  for (const entryId of findEntryIdsWithChanges(tables)) {
+    const tags = entries.hasRow(entryId) ? entryTags.getChildRows(entryId) : [];
+    const signIds = tags.map(({ signId }) => signId).filter((signId) => signs.hasRow(signId));
+    if (hasSameElements(signIds, previous.get(entryId) ?? [])) continue;
 
-  const updates = [...affectedSignIds].filter(
-    ([entryId, signIds]) => !hasSameElements(signIds, previous.get(entryId) ?? []),
-  );
-  if (updates.length === 0) return previous;
-  const signIdsByEntryId = new Map(previous);
-  for (const [entryId, signIds] of updates) {
-    if (signIds.length > 0) signIdsByEntryId.set(entryId, signIds);
-    else signIdsByEntryId.delete(entryId);
+    updated ??= new Map(previous);
+    if (signIds.length > 0) updated.set(entryId, signIds);
+    else updated.delete(entryId);
   }
-  return signIdsByEntryId;
+  return updated ?? previous;
 }
 
 function hasSameElements(left: readonly string[], right: readonly string[]): boolean {

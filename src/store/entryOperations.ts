@@ -41,10 +41,10 @@ export async function storeEntry(
   await tables.entryTags.addMissingRows(signIds.map((signId) => ({ entryId: entry.id, signId })));
   await tables.entries.saveRows([entry]);
   // The editor does not show a quarantined sign, so its absence from the draft is not a removal.
-  await tables.entryTags.removeWhere(
-    ({ entryId, signId }) =>
-      entryId === entry.id && !signIds.includes(signId) && tables.signs.hasRow(signId),
-  );
+  const removedTags = tables.entryTags
+    .getChildRows(entry.id)
+    .filter(({ signId }) => !signIds.includes(signId) && tables.signs.hasRow(signId));
+  await tables.entryTags.removeRows(removedTags);
   await tables.drafts.removeByIds([entry.id]);
 }
 
@@ -52,5 +52,5 @@ export async function storeEntry(
 export async function removeEntry(tables: Tables, entryId: string): Promise<void> {
   await tables.drafts.removeByIds([entryId]);
   await tables.entries.removeByIds([entryId]);
-  await tables.entryTags.removeWhere((tag) => tag.entryId === entryId);
+  await tables.entryTags.removeRows(tables.entryTags.getChildRows(entryId));
 }

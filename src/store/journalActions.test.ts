@@ -143,7 +143,6 @@ describe('drafts', () => {
 
   describe.each([
     ['saveEntry', () => app.actions.saveEntry(draft)],
-    ['discardDraft', () => app.actions.discardDraft(draft.id)],
     ['deleteEntry', () => app.actions.deleteEntry(draft.id)],
     ['deleteAllData', () => app.actions.deleteAllData()],
   ])('%s', (_, closeDraft) => {
@@ -163,6 +162,17 @@ describe('drafts', () => {
       await app.actions.saveDraft(draft);
       expect(readStoredRows(app.storage, 'drafts')).toEqual([]);
     });
+  });
+
+  test('discardDraft removes a draft whose write is still queued', async () => {
+    await Promise.all([app.actions.saveDraft(draft), app.actions.discardDraft(draft.id)]);
+    expect(readStoredRows(app.storage, 'drafts')).toEqual([]);
+  });
+
+  test('text that is cut and pasted back is a draft again', async () => {
+    await app.actions.saveDraft(draft);
+    await Promise.all([app.actions.discardDraft(draft.id), app.actions.saveDraft(draft)]);
+    expect(app.state.drafts).toEqual([draft]);
   });
 
   test('editing a saved entry starts a new draft', async () => {

@@ -16,7 +16,7 @@ export function createJournalActions(context: ActionContext) {
     async saveDraft(draft) {
       if (!isConnected()) return;
       const connection = getConnection();
-      await lateDraftGuard.saveUnlessLate(draft, () =>
+      await lateDraftGuard.writeUnlessLate(draft, () =>
         connection.write(async ({ tables }) => {
           // No editor is open before onboarding, so such a draft predates "Delete all data".
           if (!getSettings(tables).disclaimerAccepted || deletedEntryIds.has(draft.id)) return;
@@ -26,10 +26,7 @@ export function createJournalActions(context: ActionContext) {
     },
 
     async discardDraft(entryId) {
-      const connection = getConnection();
-      const draft = connection.database.tables.drafts.getRow(entryId)?.draft;
-      const discard = connection.write(({ tables }) => tables.drafts.removeByIds([entryId]));
-      await lateDraftGuard.trackClose(entryId, draft, discard);
+      await getConnection().write(({ tables }) => tables.drafts.removeByIds([entryId]));
     },
 
     async saveEntry(draft) {
@@ -39,7 +36,7 @@ export function createJournalActions(context: ActionContext) {
       const save = isExistingEntry(connection.database.tables, draft.id)
         ? connection.writeAfterHistory(operation)
         : connection.writeForDate(draft.date, operation);
-      await lateDraftGuard.trackClose(draft.id, draft, save);
+      await lateDraftGuard.trackEntrySave(draft, save);
     },
 
     async deleteEntry(entryId) {

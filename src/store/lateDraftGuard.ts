@@ -1,41 +1,30 @@
-import { type EntryDraft, entryDraftSchema } from '@/src/domain/records';
+import { areDraftsEqual } from '@/src/domain/entryDrafts';
+import type { EntryDraft } from '@/src/domain/records';
 
 import { isFulfilled } from './promises';
 
-/** Parsing gives the properties a fixed order. */
-function serializeDraft(draft: EntryDraft): string {
-  return JSON.stringify(entryDraftSchema.parse(draft));
-}
-
-/** Detects an autosave that fires after its draft was closed, that is, saved or discarded. */
+/** Stops an autosave from restoring a draft that has just been saved as an entry. */
 export class LateDraftGuard {
-  private readonly pendingCloseByEntryId = new Map<string, Promise<void>>();
-  private readonly closedDraftByEntryId = new Map<string, EntryDraft>();
+  private readonly pendingSaveByEntryId = new Map<string, Promise<void>>();
+  private readonly savedDraftByEntryId = new Map<string, EntryDraft>();
 
-  /** Settles as `close` does. */
-  async trackClose(
-    entryId: string,
-    draft: EntryDraft | undefined,
-    close: Promise<void>,
-  ): Promise<void> {
-    this.pendingCloseByEntryId.set(entryId, close);
+  /** Settles as `entrySave` does. */
+  async trackEntrySave(draft: EntryDraft, entrySave: Promise<void>): Promise<void> {
+    this.pendingSaveByEntryId.set(draft.id, entrySave);
     try {
-      await close;
-      if (draft) this.closedDraftByEntryId.set(entryId, draft);
+      await entrySave;
+      this.savedDraftByEntryId.set(draft.id, draft);
     } finally {
-      this.pendingCloseByEntryId.delete(entryId);
+      this.pendingSaveByEntryId.delete(draft.id);
     }
   }
 
-  /** Skips `save` if `draft` arrives during a close that succeeds, or repeats the closed draft. */
-  async saveUnlessLate(draft: EntryDraft, save: () => Promise<void>): Promise<void> {
-    const pendingClose = this.pendingCloseByEntryId.get(draft.id);
-    if (pendingClose && (await isFulfilled(pendingClose))) return;
+  /** Skips `writeDraft` if `draft` arrives during an entry save that succeeds, or equals the saved draft. */
+  async writeUnlessLate(draft: EntryDraft, writeDraft: () => Promise<void>): Promise<void> {
+    const pendingSave = this.pendingSaveByEntryId.get(draft.id);
+    if (pendingSave && (await isFulfilled(pendingSave))) return;
 
-    const closedDraft = this.closedDraftByEntryId.get(draft.id);
-    if (closedDraft && serializeDraft(closedDraft) === serializeDraft(draft)) return;
-
-    this.closedDraftByEntryId.delete(draft.id);
-    await save();
+    const savedDraft = this.savedDraftByEntryId.get(draft.id);
+    if (!savedDraft || !areDraftsEqual(savedDraft, draft)) await writeDraft();
   }
 }

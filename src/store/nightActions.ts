@@ -20,16 +20,10 @@ export function createNightActions({ getConnection }: ActionContext) {
   async function loadCues(sessionId: string): Promise<CueEvent[]> {
     const connection = getConnection();
     const { cueEvents, sessions } = connection.database.tables;
-    const findLoadedCues = () =>
-      cueEvents
-        .getRows()
-        .filter((cue) => cue.sessionId === sessionId)
-        .sort((left, right) => left.at - right.at);
-
-    const loadedCues = findLoadedCues();
-    if (loadedCues.length === sessions.getRow(sessionId)?.cueCount) return loadedCues;
-    await connection.waitForHistory();
-    return findLoadedCues();
+    const hasAllCues =
+      cueEvents.getChildRows(sessionId).length === sessions.getRow(sessionId)?.cueCount;
+    if (!hasAllCues) await connection.waitForHistory();
+    return [...cueEvents.getChildRows(sessionId)].sort((left, right) => left.at - right.at);
   }
 
   return {

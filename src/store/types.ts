@@ -73,8 +73,9 @@ export interface AppActions {
   deleteNight(sessionId: string): Promise<void>;
   saveCueAnswer(sessionId: string, answer: CueAnswer): Promise<void>;
   setNoRecall(date: CalendarDate, isMarked: boolean): Promise<void>;
-  /** Ignored during a successful save or discard of that id, or if it repeats the closed draft. */
+  /** Ignored during a successful `saveEntry`, if it equals the saved draft, and after a deletion. */
   saveDraft(draft: EntryDraft): Promise<void>;
+  /** Applied in call order with `saveDraft`. */
   discardDraft(entryId: string): Promise<void>;
   /**
    * Creates or updates entry `draft.id` with its signs and tags, then discards the draft.
