@@ -168,6 +168,18 @@ test('the watch ends with the newest plan and no other', () =>
     expect(scenario.getWatchPlans()).toEqual(plan ? [plan] : []);
   }));
 
+test("the watch never returns to an installation's earlier plan", () =>
+  assertAfterRandomSteps(({ system }) => {
+    const sequenceByInstallationId = new Map();
+    const reportedPlans = system.watch.getSentMessages('state').flatMap(({ plans }) => plans);
+
+    expect(reportedPlans).not.toEqual([]);
+    for (const { installationId, sequence } of reportedPlans) {
+      expect(sequence).toBeGreaterThanOrEqual(sequenceByInstallationId.get(installationId) ?? 1);
+      sequenceByInstallationId.set(installationId, sequence);
+    }
+  }));
+
 test('deleting all data leaves no key on the phone and no plan or night on the watch', () =>
   assertAfterRandomSteps(async (scenario) => {
     await scenario.deleteAllData();

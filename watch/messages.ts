@@ -15,7 +15,7 @@ const phoneMessageSchema = z.discriminatedUnion('type', [
   /** The watch replies with `state` and every unacknowledged night. */
   z.object({ type: z.literal('syncRequest') }),
   z.object({ type: z.literal('nightAck'), sessionId: idSchema }),
-  /** The watch deletes that installation's data, rejects its plans from then on, and replies with `eraseAck` and `state`. */
+  /** The watch deletes that installation's data, rejects its plans from then on, and replies with `eraseAck`. */
   z.object({ type: z.literal('erase'), installationId: idSchema }),
 ]);
 export type PhoneMessage = z.infer<typeof phoneMessageSchema>;

@@ -71,7 +71,6 @@ export function createSync({ store, writer, emit, eraseInstallation }: SyncOptio
         case 'erase':
           eraseInstallation(message.installationId);
           sendConfirmation({ type: 'eraseAck', installationId: message.installationId });
-          sendState(device);
           break;
       }
     },

@@ -1,4 +1,4 @@
-const DEFAULT_RUN_COUNT = 40;
+const DEFAULT_RUN_COUNT = 50;
 
 /** For `fc.assert`. The variables PROPERTY_RUN_COUNT and PROPERTY_SEED override the defaults. */
 export const PROPERTY_OPTIONS = {

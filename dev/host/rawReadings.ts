@@ -1,6 +1,4 @@
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-
+import { createRandom } from '@/dev/recordings/random';
 import { type RecordingRow, ROWS_PER_SPAN } from '@/dev/recordings/recording';
 import { SECOND_MS } from '@/src/domain/time';
 import { type SensorReadings, TICK_INTERVAL_MS } from '@/watch/hostProtocol';
@@ -36,17 +34,17 @@ export function* generateRawTicks(
   seed: number,
   startMs: number,
 ): Generator<{ monotonicMs: number; readings: SensorReadings }> {
-  const random = xoroshiro128plus(seed);
+  const random = createRandom(seed);
   for (const [rowIndex, row] of rows.entries()) {
     const rowStartMs = startMs + rowIndex * TICK_INTERVAL_MS;
     const amplitudeG = getMovementAmplitudeG(rows, rowIndex);
     const monotonicMs: number[] = [];
     const z: number[] = [];
     for (let gridMs = 0; gridMs < TICK_INTERVAL_MS; gridMs += SAMPLE_INTERVAL_MS) {
-      const offsetMs = gridMs + TIMESTAMP_JITTER_MS * uniformFloat64(random);
+      const offsetMs = gridMs + random.sampleUniform(0, TIMESTAMP_JITTER_MS);
       monotonicMs.push(rowStartMs + offsetMs);
       z.push(
-        GRAVITY_G + NOISE_G * uniformFloat64(random) + amplitudeG * getMovementShape(offsetMs),
+        GRAVITY_G + random.sampleUniform(0, NOISE_G) + amplitudeG * getMovementShape(offsetMs),
       );
     }
     const rowEndMs = rowStartMs + TICK_INTERVAL_MS;

@@ -1,14 +1,8 @@
-import type { EndReason, SleepSession } from '@/src/domain/nightRecords';
+import type { SleepSession } from '@/src/domain/nightRecords';
+import { END_REASON_LABELS } from '@/src/domain/nightSummary';
 import { formatCount, formatDuration } from '@/src/domain/quantities';
 
 import { createButton, type Screen } from './buttons';
-
-const END_REASON_TEXTS: Record<EndReason, string> = {
-  user: 'You stopped it',
-  wakeTime: 'Wake time reached',
-  battery: 'Battery ran low',
-  error: 'Sensing was interrupted',
-};
 
 function formatTotals({ sleepMinutes, remMinutes, cueCount }: SleepSession): string {
   if (sleepMinutes === 0) return 'No sleep detected';
@@ -22,7 +16,7 @@ export function buildEndedScreen(session: SleepSession, isQueued: boolean): Scre
     isDimmed: false,
     lines: [
       { style: 'title', text: 'Session ended' },
-      { style: 'body', text: END_REASON_TEXTS[session.endReason] },
+      { style: 'body', text: END_REASON_LABELS[session.endReason] },
       { style: 'body', text: formatTotals(session) },
       {
         style: 'caption',
