@@ -112,6 +112,14 @@ export function checkSwiftRunner(): void {
     assert.deepEqual(effects, [{ type: 'stopSensors' }, { type: 'stopPlayback' }]);
   });
 
+  test('launches again once unreadable storage has recovered', () => {
+    const event = createEffectEvent([{ type: 'stopPlayback' }]);
+    const steps = [{ event: LAUNCH, isStorageFailing: true }, { event }, { event }];
+    assert.deepEqual(replayInSwift(EFFECT_SCRIPT, steps).effectsByStep[2], [
+      { type: 'stopPlayback' },
+    ]);
+  });
+
   test('shows a failure screen if the program cannot launch', () => {
     const effect = replayInSwift('throw new Error()', [{ event: LAUNCH }]).effectsByStep[0].at(-1);
     assert.ok(effect?.type === 'showScreen');
