@@ -72,6 +72,15 @@ export function checkAndroidProject(): void {
     assert.deepEqual((await readApplication()).service ?? [], []);
   });
 
+  test('the splash screen and the window are near-black, so that launch does not flash white', () => {
+    const colors = readFileSync(
+      path.join(projectRoot, 'android/app/src/main/res/values/colors.xml'),
+      'utf8',
+    );
+    assert.match(colors, /"splashscreen_background">#0b0b0c</);
+    assert.match(colors, /"activityBackground">#0b0b0c</);
+  });
+
   test("AsyncStorage's limit is 256 MB", () => {
     const properties = readFileSync(path.join(projectRoot, 'android/gradle.properties'), 'utf8');
     assert.match(properties, /^AsyncStorage_db_size_in_MB=256$/m);

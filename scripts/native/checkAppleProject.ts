@@ -94,6 +94,10 @@ export function checkAppleProject(): void {
     assert.deepEqual(getUsageDescriptions(watch.infoPlist), descriptions);
   });
 
+  test("the phone app's root view is near-black, so that launch does not flash white", () => {
+    assert.equal(phone.infoPlist.RCTRootViewBackgroundColor, 0xff0b0b0c);
+  });
+
   test('the phone app has no background mode', () => {
     assert.equal(phone.infoPlist.UIBackgroundModes, undefined);
   });
@@ -117,10 +121,10 @@ export function checkAppleProject(): void {
     );
   });
 
-  test('the watch target has a sound for each rhythm', () => {
+  test('the watch target has a sound for each rhythm, and no other generated file', () => {
     const fileNames = readdirSync(path.join(watchDirectory, 'generated'));
     assert.deepEqual(
-      fileNames.filter((name) => name.endsWith('.wav')).sort(),
+      fileNames.filter((name) => name !== WATCH_BUNDLE_NAME).sort(),
       RHYTHMS.map((rhythm) => `rhythm-${rhythm.toLowerCase()}.wav`),
     );
   });
