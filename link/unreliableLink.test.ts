@@ -160,6 +160,19 @@ test('every ended night that was not deleted is stored exactly once and leaves t
     expect(scenario.system.watch.getSavedResults()).toEqual([]);
   }));
 
+test('a repeated delivery does not restore a deleted night', async () => {
+  const scenario = await runSteps([]);
+  scenario.recordNight();
+  scenario.repeatMessage({ direction: 'toPhone', index: 0 });
+  await waitUntilIdle();
+  expect(scenario.getState().sessions).toHaveLength(1);
+  await scenario.deleteNight();
+
+  await scenario.reconnectDevices();
+
+  expect(scenario.getState().sessions).toEqual([]);
+});
+
 test('the watch ends with the newest plan and no other', () =>
   assertAfterRandomSteps(async (scenario) => {
     await scenario.reconnectDevices();

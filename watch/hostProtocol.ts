@@ -6,7 +6,7 @@ import type { TimeZone } from '@/src/domain/time';
 /** The host sends a `tick` at this interval while sensors run or the app is on screen. */
 export const TICK_INTERVAL_MS = 5000;
 
-export type SensorPermission = 'undetermined' | 'granted' | 'denied';
+type SensorPermission = 'undetermined' | 'granted' | 'denied';
 
 /** Read by the host when it creates an event. */
 export interface DeviceState {
@@ -21,7 +21,7 @@ export interface DeviceState {
   motionPermission: SensorPermission;
 }
 
-export interface HeartRateSample {
+interface HeartRateSample {
   monotonicMs: number;
   bpm: number;
 }
@@ -40,7 +40,7 @@ export interface ActivityCount {
 }
 
 /** Precomputed counts. Recordings and simulated nights bypass the accelerometer filter. */
-export interface ActivityCountBatch {
+interface ActivityCountBatch {
   kind: 'counts';
   counts: ActivityCount[];
 }

@@ -1,7 +1,7 @@
 import type { CueEvent, Epoch } from '@/src/domain/nightRecords';
 import { EPOCH_MS, MINUTE_MS } from '@/src/domain/time';
 
-const MIN_DREAMING_EPOCH_COUNT = 5;
+export const MIN_DREAMING_EPOCH_COUNT = 5;
 const INITIAL_GAP_MIN = 10;
 const GAP_BACKOFF_FACTOR = 2;
 const MAX_AWAKENING_COUNT = 3;
