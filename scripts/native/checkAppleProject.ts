@@ -16,6 +16,9 @@ import { createTemporaryDirectory } from './temporaryFiles';
 const PHONE_TARGET = 'Dreamwick';
 /** The Podfile takes this name from the directory of pods.rb. */
 const WATCH_TARGET = 'watch';
+const ICON_PATH = 'AppIcon.appiconset/App-Icon-1024x1024@1x.png';
+const PNG_COLOR_TYPE_OFFSET = 25;
+const PNG_COLOR_TYPE_RGB = 2;
 
 type Dictionary = Record<string, unknown>;
 
@@ -129,9 +132,15 @@ export function checkAppleProject(): void {
     );
   });
 
-  test('the watch target has an icon', () => {
-    const fileNames = readdirSync(path.join(watchDirectory, 'Assets.xcassets/AppIcon.appiconset'));
-    assert.ok(fileNames.some((name) => name.endsWith('.png')));
+  test('both apps have an icon without an alpha channel, as the App Store requires', () => {
+    const assetCatalogs = [
+      path.join(iosDirectory, PHONE_TARGET, 'Images.xcassets'),
+      path.join(watchDirectory, 'Assets.xcassets'),
+    ];
+    for (const catalog of assetCatalogs) {
+      const icon = readFileSync(path.join(catalog, ICON_PATH));
+      assert.equal(icon[PNG_COLOR_TYPE_OFFSET], PNG_COLOR_TYPE_RGB, `${catalog}: expected RGB`);
+    }
   });
 
   test('autolinking finds the WatchLink module and its launch subscriber', () => {
