@@ -1,4 +1,4 @@
-import type { NightResult } from '@/src/domain/nightRecords';
+import type { NightResult, SleepSession } from '@/src/domain/nightRecords';
 import type { EntryDraft, JournalEntry } from '@/src/domain/records';
 import { type CalendarDate, EPOCH_MS, HOUR_MS } from '@/src/domain/time';
 import type { PlanInput } from '@/src/store/types';
@@ -79,4 +79,8 @@ export function createNight(
     ],
     calibration: { date, restingHr: 58, hrVarBaseline: 2, hrVarSd: 1, stillnessBaseline: 0.05 },
   };
+}
+
+export function createSession(overrides: Partial<SleepSession> = {}): SleepSession {
+  return { ...createNight('installation', 'session').session, ...overrides };
 }

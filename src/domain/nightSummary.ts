@@ -9,6 +9,8 @@ export const END_REASON_LABELS: Record<EndReason, string> = {
   error: 'Sensing was interrupted',
 };
 
+const HEADLINE_STEP_MIN = 5;
+
 const NO_CUE_EXPLANATIONS = {
   offWrist: 'the watch found little or no pulse, so it was probably loose or off your wrist',
   battery: 'the watch’s battery ran low and ended the night first',
@@ -33,13 +35,15 @@ function findNoCueReason(session: SleepSession, epochs: readonly Epoch[]): NoCue
 
 function describeAwakenings({ cueCount, awakenings }: SleepSession): string {
   if (cueCount === 1) return awakenings === 0 ? 'you slept through it' : 'it woke you';
-  return awakenings === 0 ? 'you slept through them' : `${awakenings} of them woke you`;
+  return awakenings === 0 ? 'none woke you' : `${awakenings} woke you`;
 }
 
 export function getNightHeadline(session: SleepSession): string {
   if (session.sleepMinutes === 0) return 'No sleep detected';
   if (session.remMinutes === 0) return 'No dreaming detected';
-  return `You dreamed for about ${formatDuration(session.remMinutes)}`;
+  const roundedMin = Math.round(session.remMinutes / HEADLINE_STEP_MIN) * HEADLINE_STEP_MIN;
+  if (roundedMin === 0) return 'Very little dreaming detected';
+  return `You dreamed for about ${formatDuration(roundedMin)}`;
 }
 
 /** One sentence: how the cues went, or why none played. */

@@ -82,7 +82,6 @@ export const dreamSignSchema = z.object({ id: idSchema, name: z.string().min(1) 
 export type DreamSign = z.infer<typeof dreamSignSchema>;
 
 export const entryTagSchema = z.object({ entryId: idSchema, signId: idSchema });
-export type EntryTag = z.infer<typeof entryTagSchema>;
 
 /** The EntryTag table, indexed by entry. An entry with no tags has no key. */
 export type SignIdsByEntryId = ReadonlyMap<string, readonly string[]>;
@@ -112,8 +111,7 @@ export const cueFeedbackSchema = z.object({
   sessionId: idSchema,
   answer: z.enum(['notNoticed', 'inDream', 'becameLucid', 'wokeMe']),
 });
-export type CueFeedback = z.infer<typeof cueFeedbackSchema>;
-export type CueAnswer = CueFeedback['answer'];
+export type CueAnswer = z.infer<typeof cueFeedbackSchema>['answer'];
 
 /** A morning marked "No dream remembered". */
 export const noRecallMorningSchema = z.object({ date: calendarDateSchema });

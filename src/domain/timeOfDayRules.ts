@@ -1,4 +1,5 @@
-import { HOUR_MS } from './time';
+import { toCalendarDate } from './calendar';
+import { type CalendarDate, HOUR_MS } from './time';
 
 // The hours of the local day at which the app's appearance and Home's suggestion change.
 const NIGHT_WAKING_START_HOUR = 2;
@@ -22,6 +23,11 @@ export function getGreeting(now: number): string {
   if (hour < MORNING_START_HOUR) return 'In the quiet hours';
   if (hour < AFTERNOON_START_HOUR) return 'Good morning';
   return hour < EVENING_START_HOUR ? 'Good afternoon' : 'Good evening';
+}
+
+/** True from the arrival of this morning's report until the evening, when the next night matters more. */
+export function isReportCurrent(now: number, nightDate: CalendarDate | undefined): boolean {
+  return nightDate === toCalendarDate(now) && new Date(now).getHours() < EVENING_START_HOUR;
 }
 
 export type NextStep = 'catchDream' | 'train' | 'plan' | 'rehearse';
