@@ -12,13 +12,14 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'ios/', 'android/', '**/generated/']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
         {
           alphabetize: { order: 'asc', caseInsensitive: true },
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+
           'newlines-between': 'always',
         },
       ],

@@ -5,6 +5,6 @@ module.exports = {
   slug,
   version,
   platforms: ['web'],
-  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/images/favicon.png') },
   experiments: { reactCompiler: true },
 };

@@ -1,10 +1,12 @@
 import '@expo/metro-runtime';
 
-import { createWatchLink } from '@/link/createWatchLink';
-import type { Services } from '@/src/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
+
+import { createWatchLink } from '@/link/createWatchLink';
+import type { Services } from '@/src/services/types';
 
 import { createSimulation } from './simulation/createSimulation';
 import { BrowserDatePicker, BrowserTimePicker } from './simulator/BrowserPickers';
@@ -29,4 +31,6 @@ const services: Services = {
   DatePicker: BrowserDatePicker,
 };
 
+// Detaches inactive tabs, as iOS and Android do by default.
+enableScreens();
 registerRootComponent(() => createElement(Simulator, { simulation, services }));

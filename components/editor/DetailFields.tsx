@@ -14,17 +14,13 @@ import { useToday } from '@/src/hooks/useClock';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
 import { useServices } from '@/src/hooks/useServices';
 
-const VIVIDNESS_NAMES = ['Faint', 'Hazy', 'Clear', 'Vivid', 'Like waking life'];
+const VIVIDNESS_NAMES = ['Faint', 'Hazy', 'Distinct', 'Vivid', 'Like waking life'];
 const VIVIDNESS_LEVELS = VIVIDNESS_NAMES.map((_, index) => VIVIDNESS_MIN + index);
 
-export function DetailFields({ control }: { control: Control<EntryFormValues> }) {
+export function LucidField({ control }: { control: Control<EntryFormValues> }) {
   const {
     field: { value: lucid, onChange: setLucid },
   } = useController({ control, name: 'lucid' });
-  const {
-    field: { value: vividness, onChange: setVividness },
-  } = useController({ control, name: 'vividness' });
-
   return (
     <RowGroup>
       <ToggleRow
@@ -33,6 +29,17 @@ export function DetailFields({ control }: { control: Control<EntryFormValues> })
         isOn={lucid}
         onChange={setLucid}
       />
+    </RowGroup>
+  );
+}
+
+export function DetailFields({ control }: { control: Control<EntryFormValues> }) {
+  const {
+    field: { value: vividness, onChange: setVividness },
+  } = useController({ control, name: 'vividness' });
+
+  return (
+    <RowGroup>
       <Column style={styles.vividness}>
         <Row isSpread isWrapping>
           <AppText variant="strong">Vividness</AppText>

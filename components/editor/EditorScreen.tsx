@@ -19,7 +19,7 @@ import { useEntryForm } from '@/src/hooks/useEntryForm';
 import { useWrite } from '@/src/hooks/useWrite';
 import { navigateBack } from '@/src/navigation/navigateBack';
 
-import { DetailFields } from './DetailFields';
+import { DetailFields, LucidField } from './DetailFields';
 import { LinkedNightSection } from './LinkedNightSection';
 import { SignsField } from './SignsField';
 
@@ -101,6 +101,7 @@ export function EditorScreen({ baseline, draft, isNew, fromSessionId }: EditorSc
           characterLimit={TITLE_MAX_LENGTH}
           returnKeyType="done"
         />
+        <LucidField control={control} />
         <SignsField control={control} />
         <DetailFields control={control} />
       </Column>

@@ -45,7 +45,7 @@ export function SignsField({ control }: { control: Control<EntryFormValues> }) {
         Dream signs
       </AppText>
       <AppText variant="note" color="inkSecondary">
-        People, places or oddities that keep turning up in your dreams.
+        People, places or oddities that keep turning up.
       </AppText>
       <Row gap={4}>
         <Column isFlexible>
@@ -55,7 +55,7 @@ export function SignsField({ control }: { control: Control<EntryFormValues> }) {
               registerInput(input);
             }}
             label="Find or add a sign"
-            placeholder="Find or add a sign"
+            placeholder="Find or add"
             autoCapitalize="none"
             returnKeyType="done"
             submitBehavior="submit"

@@ -4,7 +4,8 @@ import { DraftCards } from '@/components/journal/DraftCards';
 import { TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { getGreeting } from '@/src/domain/timeOfDayRules';
+import { getGreeting, isReportCurrent } from '@/src/domain/timeOfDayRules';
+import { useAppState } from '@/src/hooks/useAppStore';
 import { useClockValue } from '@/src/hooks/useClock';
 import { useWatchStatus } from '@/src/hooks/useWatchStatus';
 
@@ -18,6 +19,8 @@ export function HomeScreen() {
   const greeting = useClockValue(getGreeting);
   const status = useWatchStatus();
   const isWatchSupported = status?.missingReason !== 'unsupported';
+  const lastNightDate = useAppState((state) => state.sessions.at(0)?.date);
+  const isReportFirst = useClockValue((now) => isReportCurrent(now, lastNightDate));
 
   const header = (
     <TabHeader
@@ -36,14 +39,14 @@ export function HomeScreen() {
   return (
     <Screen header={header}>
       <HomeNotices isErasePending={status?.isErasePending ?? false} />
-      <TonightCard status={status} />
+      {isReportFirst ? <LastReportSection /> : <TonightCard status={status} />}
       <HomeActions
         isWatchSupported={isWatchSupported}
         isWatchPaired={isWatchSupported && status?.missingReason !== 'unpaired'}
       />
       <DraftCards />
       <WeekSection />
-      {isWatchSupported && <LastReportSection />}
+      {isReportFirst ? <TonightCard status={status} /> : isWatchSupported && <LastReportSection />}
     </Screen>
   );
 }

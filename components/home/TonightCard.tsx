@@ -27,7 +27,7 @@ export function TonightCard({ status }: { status: WatchStatus | null }) {
     <NightCard>
       <Row isSpread isWrapping>
         <AppText role="heading" variant="overline" color="inkSecondary">
-          Tonight
+          {plan ? 'Tonight, until' : 'Tonight'}
         </AppText>
         <Badge {...badge} />
       </Row>

@@ -7,6 +7,7 @@ import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { BackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
 import { intentionFormSchema } from '@/src/domain/inputRules';
 import { INTENTION_MAX_LENGTH } from '@/src/domain/limits';
 import { useAppActions, useAppState } from '@/src/hooks/useAppStore';
@@ -35,21 +36,29 @@ export function IntentionScreen() {
   return (
     <Screen
       header={<BackHeader title="MILD intention" />}
-      footer={<Button label="Save intention" onPress={handleSave} isDisabled={isPending} />}
+      footer={
+        <Button
+          label={isDirty ? 'Save intention' : 'Done'}
+          onPress={isDirty ? handleSave : leaveScreen}
+          isDisabled={isPending}
+        />
+      }
     >
-      <AppText variant="note" color="inkSecondary">
-        MILD, or mnemonic induction of lucid dreams, means falling asleep while reminding yourself
-        to notice the next dream.
-      </AppText>
-      <FormTextField
-        control={control}
-        name="intention"
-        label="Your intention"
-        characterLimit={INTENTION_MAX_LENGTH}
-        multiline
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
-      />
+      <Column gap={16}>
+        <AppText variant="note" color="inkSecondary">
+          MILD, or mnemonic induction of lucid dreams, means falling asleep while reminding yourself
+          to notice the next dream.
+        </AppText>
+        <FormTextField
+          control={control}
+          name="intention"
+          label="Your intention"
+          characterLimit={INTENTION_MAX_LENGTH}
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+        />
+      </Column>
       <RehearsalCard />
       {isLeaveBlocked && <DiscardSheet onDiscard={leaveScreen} onKeep={stayOnScreen} />}
     </Screen>

@@ -25,7 +25,7 @@ export function DraftCards() {
       key={draft.id}
       title={createPreview(draft).heading}
       details={[formatRelativeDate(draft.date, today), 'Not saved yet']}
-      accessory={<Badge label="Draft" icon="pencil" />}
+      accessory={<Badge label="Draft" icon="create-outline" />}
       onPress={() => openDraft(draft.id)}
     />
   ));

@@ -47,19 +47,16 @@ export function JournalScreen() {
           }
         />
       }
-      data={isHistoryReady ? matches : []}
+      data={matches}
       renderItem={({ item }) => <EntryCard entry={item} />}
       ListHeaderComponent={
         <Column>
-          {isHistoryReady && entries.length > 0 && (
-            <JournalFilters filter={filter} onChange={setFilter} />
-          )}
+          {entries.length > 0 && <JournalFilters filter={filter} onChange={setFilter} />}
           <DraftCards />
         </Column>
       }
-      ListEmptyComponent={
-        isHistoryReady ? <EmptyJournal isFiltered={entries.length > 0} /> : <HistoryFallback />
-      }
+      ListEmptyComponent={isHistoryReady ? <EmptyJournal isFiltered={entries.length > 0} /> : null}
+      ListFooterComponent={isHistoryReady ? null : <HistoryFallback />}
     >
       <AddButton label="New dream" onPress={() => router.navigate('/dream/new')} />
     </ListScreen>

@@ -72,7 +72,8 @@ export const CREDITS_PAGE: LegalPage = {
     {
       icon: 'analytics-outline',
       title: 'Sleep recordings',
-      text: 'Dream sensing was trained on “Motion and heart rate from a wrist-worn wearable and labeled sleep from polysomnography” (Walch, PhysioNet, 2019, doi:10.13026/hmhs-py35), used under the ODC-By 1.0 licence. The study’s staff scored the sleep stages. See Walch, Huang, Forger and Goldstein, SLEEP 42(12), 2019, doi:10.1093/sleep/zsz180.',
+      // The zero-width spaces let each DOI wrap at its slashes.
+      text: 'Dream sensing was trained on “Motion and heart rate from a wrist-worn wearable and labeled sleep from polysomnography” (Walch, PhysioNet, 2019, doi:10.13026/\u200Bhmhs-py35), used under the ODC-By 1.0 licence. The study’s staff scored the sleep stages. See Walch, Huang, Forger and Goldstein, SLEEP 42(12), 2019, doi:10.1093/\u200Bsleep/\u200Bzsz180.',
     },
     {
       icon: 'school-outline',

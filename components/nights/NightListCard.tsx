@@ -22,11 +22,13 @@ interface NightListCardProps {
 export function NightListCard({ session, onPress }: NightListCardProps) {
   const { formatRelativeDate } = useDateFormatters();
   const today = useToday();
+  // A night is dated by its morning, so one that ended before midnight has tomorrow's date.
+  const recentTitle = session.date === today ? 'Last night' : 'Tonight';
   const hasSleep = session.sleepMinutes > 0;
 
   return (
     <ListCard
-      title={session.date === today ? 'Last night' : formatRelativeDate(session.date, today)}
+      title={session.date < today ? formatRelativeDate(session.date, today) : recentTitle}
       details={[
         hasSleep ? `${formatDuration(session.sleepMinutes)} asleep` : getNightHeadline(session),
         formatCount(session.cueCount, 'cue'),

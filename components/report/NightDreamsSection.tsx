@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { EntryCard } from '@/components/journal/EntryCard';
-import { RowGroup, ToggleRow } from '@/components/ui/Rows';
+import { ChoicePill } from '@/components/ui/ChoicePill';
 import { Section } from '@/components/ui/Section';
 import type { SleepSession } from '@/src/domain/nightRecords';
 import { useAppActions, useAppState } from '@/src/hooks/useAppStore';
@@ -26,19 +26,25 @@ export function NightDreamsSection({ session, fromEntryId }: NightDreamsSectionP
   }
 
   return (
-    <Section title="Dreams">
+    <Section
+      title="Dreams"
+      footnote={
+        linkedEntries.length === 0
+          ? 'Marking the morning doesn’t change your lucid rate.'
+          : undefined
+      }
+    >
       {linkedEntries.map((entry) => (
         <EntryCard key={entry.id} entry={entry} onPress={() => openEntry(entry.id)} />
       ))}
       {linkedEntries.length === 0 && (
-        <RowGroup>
-          <ToggleRow
-            label="No dream remembered"
-            description="Marks the morning. Your lucid rate doesn’t change."
-            isOn={isNoRecall}
-            onChange={(isMarked) => trackWrite(setNoRecall(session.date, isMarked))}
-          />
-        </RowGroup>
+        <ChoicePill
+          role="checkbox"
+          label="No dream remembered"
+          icon={isNoRecall ? 'checkmark' : undefined}
+          isSelected={isNoRecall}
+          onPress={() => trackWrite(setNoRecall(session.date, !isNoRecall))}
+        />
       )}
     </Section>
   );

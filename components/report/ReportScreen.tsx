@@ -99,7 +99,7 @@ export function ReportScreen({ session, fromEntryId }: ReportScreenProps) {
       {detail && detail.epochs.length > 0 && <TimelineCard session={session} {...detail} />}
       <FigurePair>
         <FigureCard
-          label="Dreaming"
+          label="Dream time"
           value={`${Math.round(session.remMinutes)} min`}
           color="ember"
         />

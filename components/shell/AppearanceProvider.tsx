@@ -1,7 +1,7 @@
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { type PropsWithChildren, useEffect } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { isNighttime } from '@/src/domain/timeOfDayRules';
 import { useAppState } from '@/src/hooks/useAppStore';
@@ -14,8 +14,13 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
   const appearance = useAppState((state) => state.settings.appearance);
   const isSystemDark = useColorScheme() === 'dark';
   const isNight = useClockValue(isNighttime);
-  const isDark = appearance === 'automatic' ? isSystemDark || isNight : appearance === 'dark';
+  const automaticScheme = isNight ? 'dark' : 'unspecified';
+  const forcedScheme = appearance === 'automatic' ? automaticScheme : appearance;
+  const isDark = forcedScheme === 'unspecified' ? isSystemDark : forcedScheme === 'dark';
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+
+  // Makes the system's own dialogs match. react-native-web does not implement this function.
+  useEffect(() => Appearance.setColorScheme?.(forcedScheme), [forcedScheme]);
 
   const navigationTheme = {
     ...DefaultTheme,

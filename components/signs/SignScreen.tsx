@@ -24,7 +24,7 @@ export function SignScreen({ sign }: { sign: DreamSign }) {
       ListHeaderComponent={
         <Button
           label="Rename, merge or delete"
-          icon="pencil"
+          icon="create-outline"
           variant="secondary"
           isCompact
           onPress={() => setIsEditing(true)}

@@ -39,11 +39,7 @@ export function RoundScreen({ cue, onRestart }: { cue: CueSettings; onRestart():
         rhythm={cue.rhythm}
         activeBeatIndex={activeBeatIndex}
         title={round.isCheckDue ? 'Is this a dream?' : 'Let your mind wander'}
-        text={
-          round.isCheckDue
-            ? getRealityCheck(round.plays)
-            : 'The rhythm will come when you don’t expect it.'
-        }
+        text={round.isCheckDue ? getRealityCheck(round.plays) : 'The rhythm will come by surprise.'}
       />
     </Screen>
   );

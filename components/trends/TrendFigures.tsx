@@ -37,7 +37,7 @@ export function TrendFigures({ current, previous, dayCount }: TrendFiguresProps)
         )}
       </FigureCard>
       <FigureCard
-        label="Dreaming a night"
+        label="Dream time"
         value={dreaming.value === null ? MISSING_VALUE : `${Math.round(dreaming.value)} min`}
         note={`Average of ${formatCount(dreaming.nightCount, 'night')} with the watch`}
       >
@@ -45,7 +45,7 @@ export function TrendFigures({ current, previous, dayCount }: TrendFiguresProps)
           <Change
             amount={dreamingChange}
             unit="min"
-            basis={`from ${previousDreaming.nightCount} nights in the ${dayCount} days before`}
+            basis={`against ${previousDreaming.nightCount} nights in the ${dayCount} days before`}
           />
         )}
       </FigureCard>

@@ -1,17 +1,18 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CARD_GAP } from '@/src/theme/metrics';
-import { FONTS } from '@/src/theme/typography';
 
 import { AppText, type TextColor } from './AppText';
 import { Card } from './Card';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
+
+const UNIT_VARIANTS = { hero: 'body', title: 'note', lead: 'note' } as const;
 
 interface QuantityProps {
   /** For example "7 h 20 min" or "6:30 AM". */
   text: string;
-  variant?: 'hero' | 'title' | 'lead';
+  variant?: keyof typeof UNIT_VARIANTS;
   color?: TextColor;
 }
 
@@ -20,22 +21,21 @@ export function Quantity({ text, variant = 'title', color = 'ink' }: QuantityPro
   // The capture group puts the units at the odd indices.
   const parts = text.split(/(\s*\p{L}[\p{L}.\s]*)/u);
   return (
-    <AppText variant={variant} color={color}>
-      {parts.map((part, index) =>
-        index % 2 === 0 ? (
-          part
-        ) : (
+    <Row accessible gap={0} style={styles.quantity}>
+      {parts.map((part, index) => {
+        if (part === '') return null;
+        const isUnit = index % 2 === 1;
+        return (
           <AppText
             key={index}
-            variant={variant}
-            color="inkSecondary"
-            style={[styles.unit, variant === 'hero' && styles.heroUnit]}
+            variant={isUnit ? UNIT_VARIANTS[variant] : variant}
+            color={isUnit ? 'inkSecondary' : color}
           >
             {part}
           </AppText>
-        ),
-      )}
-    </AppText>
+        );
+      })}
+    </Row>
   );
 }
 
@@ -66,13 +66,20 @@ export function FigureCard({ label, value, color, note, children }: FigureCardPr
   );
 }
 
+const STACKING_FONT_SCALE = 1.5;
+
 export function FigurePair({ children }: PropsWithChildren) {
-  return <View style={styles.pair}>{children}</View>;
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={[styles.pair, fontScale < STACKING_FONT_SCALE && styles.sideBySide]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  unit: { fontFamily: FONTS.regular, fontSize: 13, letterSpacing: 0 },
-  heroUnit: { fontSize: 18 },
+  quantity: { alignItems: 'baseline', flexWrap: 'wrap' },
   card: { flex: 1 },
-  pair: { flexDirection: 'row', gap: CARD_GAP },
+  pair: { gap: CARD_GAP },
+  sideBySide: { flexDirection: 'row' },
 });

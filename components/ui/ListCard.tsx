@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -20,15 +21,17 @@ export function ListCard({ title, details, accessory, onPress, children }: ListC
     <Card onPress={onPress}>
       <Column>
         <Row>
-          <Column gap={2} isFlexible>
-            <AppText variant="strong" numberOfLines={2}>
-              {title}
-            </AppText>
-            <AppText variant="caption" color="inkSecondary" numberOfLines={3}>
-              {details.join(' · ')}
-            </AppText>
-          </Column>
-          {accessory}
+          <Row isWrapping style={styles.summary}>
+            <Column gap={2} style={styles.text}>
+              <AppText variant="strong" numberOfLines={2}>
+                {title}
+              </AppText>
+              <AppText variant="caption" color="inkSecondary" numberOfLines={3}>
+                {details.join(' · ')}
+              </AppText>
+            </Column>
+            {accessory}
+          </Row>
           <Icon name="chevron-forward" size={16} color="inkSecondary" />
         </Row>
         {children}
@@ -36,3 +39,9 @@ export function ListCard({ title, details, accessory, onPress, children }: ListC
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flex: 1 },
+  // At large text sizes the accessory no longer fits beside this width, and moves below.
+  text: { flexGrow: 1, flexBasis: '58%' },
+});

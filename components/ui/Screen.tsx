@@ -53,7 +53,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
 
 interface ListScreenProps<Item> extends Pick<
   FlatListProps<Item>,
-  'data' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'
+  'data' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent'
 > {
   header: ReactNode;
   /** Drawn over the list: the add button and any open sheet. */

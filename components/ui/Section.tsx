@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CARD_GAP } from '@/src/theme/metrics';
+import { CARD_GAP, MIN_TOUCH_SIZE } from '@/src/theme/metrics';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -42,7 +42,7 @@ export function Section({ title, children, link, footnote }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 40, paddingHorizontal: 2 },
+  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -4, paddingHorizontal: 2 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   footnote: { paddingHorizontal: 2 },
 });

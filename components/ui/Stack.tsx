@@ -42,6 +42,6 @@ export function Row({
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrapping: { flexWrap: 'wrap', rowGap: 2 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: 2 },
   spread: { justifyContent: 'space-between' },
 });

@@ -24,7 +24,7 @@ export function TimeField({ label, value, onPress }: TimeFieldProps) {
       </AppText>
       <Row isSpread isWrapping>
         <Quantity variant="hero" text={text} />
-        <Badge label="Change" icon="pencil" />
+        <Badge label="Change" icon="time-outline" />
       </Row>
     </Touchable>
   );

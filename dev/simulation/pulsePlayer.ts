@@ -1,9 +1,10 @@
+import { createAudioPlayer } from 'expo-audio';
+import { createStore } from 'zustand/vanilla';
+
 import { RHYTHM_SOUNDS } from '@/assets/sounds';
 import type { WatchHaptic } from '@/src/domain/rhythms';
 import { SECOND_MS } from '@/src/domain/time';
 import type { Pulse, WatchEffect } from '@/watch/hostProtocol';
-import { createAudioPlayer } from 'expo-audio';
-import { createStore } from 'zustand/vanilla';
 
 const PULSE_MS = 110;
 const THUMP_FREQUENCY_HZ = 150;

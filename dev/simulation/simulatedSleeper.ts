@@ -1,9 +1,8 @@
-import { DAY_MS, HOUR_MS } from '@/src/domain/time';
-import { HEART_RATE_SLOT_MS } from '@/watch/sensing/epochSignals';
-
 import { generateRecording } from '@/dev/recordings/generateRecording';
 import { parseRecording } from '@/dev/recordings/parseRecording';
 import { isLastRowOfSpan, type RecordingRow } from '@/dev/recordings/recording';
+import { DAY_MS, HOUR_MS } from '@/src/domain/time';
+import { HEART_RATE_SLOT_MS } from '@/watch/sensing/epochSignals';
 
 import type { SimulationState, SimulationStore } from './simulationStore';
 

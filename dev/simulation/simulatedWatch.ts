@@ -1,3 +1,7 @@
+import { MemoryHost } from '@/dev/host/memoryHost';
+import { convertRowToReadings } from '@/dev/host/runNight';
+import { createScriptedEstimatorFactory } from '@/dev/host/scriptedEstimator';
+import { MemoryChannel } from '@/dev/link/memoryChannel';
 import { getLocalTimeZone } from '@/src/domain/calendar';
 import { HOUR_MS } from '@/src/domain/time';
 import {
@@ -8,11 +12,6 @@ import {
 } from '@/watch/hostProtocol';
 import { createWatchProgram } from '@/watch/program';
 import { createTrainedEstimator } from '@/watch/staging/trainedEstimator';
-
-import { MemoryHost } from '@/dev/host/memoryHost';
-import { convertRowToReadings } from '@/dev/host/runNight';
-import { createScriptedEstimatorFactory } from '@/dev/host/scriptedEstimator';
-import { MemoryChannel } from '@/dev/link/memoryChannel';
 
 import type { PulsePlayer } from './pulsePlayer';
 import { createSimulatedSleeper } from './simulatedSleeper';

@@ -1,9 +1,9 @@
-import { parseTimeOfDay, type TimeOfDay } from '@/src/domain/time';
-import type { PermissionState, ReminderTrigger } from '@/src/services/types';
-import type { Pulse, WatchScreen } from '@/watch/hostProtocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ChannelState } from '@/dev/link/memoryChannel';
+import { parseTimeOfDay, type TimeOfDay } from '@/src/domain/time';
+import type { PermissionState, ReminderTrigger } from '@/src/services/types';
+import type { Pulse, WatchScreen } from '@/watch/hostProtocol';
 
 /** Outside the app's `dreamwick/` keys, so "Delete all data" does not reset the simulation. */
 export const SIMULATION_STORAGE_KEY = 'simulator';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
@@ -7,7 +9,6 @@ import { MINUTE_MS, type TimeOfDay } from '@/src/domain/time';
 import type { DatePickerProps, PickerProps, TimePickerProps } from '@/src/services/types';
 import { useColors } from '@/src/theme/colorContext';
 import { FONTS } from '@/src/theme/typography';
-import { useState } from 'react';
 
 // Stand-ins for the native pickers, which draw nothing in a browser.
 

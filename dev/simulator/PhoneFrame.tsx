@@ -1,7 +1,8 @@
-import { DARK_COLORS } from '@/src/theme/colors';
-import { FONTS } from '@/src/theme/typography';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+
+import { DARK_COLORS } from '@/src/theme/colors';
+import { FONTS } from '@/src/theme/typography';
 
 import { formatClockTime } from './formatClock';
 import { SystemOverlays } from './SystemOverlays';

@@ -1,7 +1,8 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { formatClockTime } from './formatClock';
 import { useSimulationState } from './useSimulation';

@@ -1,6 +1,6 @@
-import { Button } from '@/components/ui/Button';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { Button } from '@/components/ui/Button';
 import { addSampleData } from '@/dev/sampleData/addSampleData';
 
 import { useSimulation } from './useSimulation';

@@ -1,14 +1,14 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
+
 import { App } from '@/components/App';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import type { Simulation } from '@/dev/simulation/createSimulation';
 import type { Services } from '@/src/services/types';
 import { ColorContext, createThemedStyles } from '@/src/theme/colorContext';
 import { DARK_COLORS, LIGHT_COLORS } from '@/src/theme/colors';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
-
-import type { Simulation } from '@/dev/simulation/createSimulation';
 
 import { PhoneFrame } from './PhoneFrame';
 import { SimulatorPanel } from './SimulatorPanel';

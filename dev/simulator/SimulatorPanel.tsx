@@ -1,6 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Column } from '@/components/ui/Stack';
 import { CARD_GAP } from '@/src/theme/metrics';
-import { StyleSheet, View } from 'react-native';
 
 import { DeviceControls } from './DeviceControls';
 import { GuideCard } from './GuideCard';

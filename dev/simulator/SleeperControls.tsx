@@ -1,16 +1,16 @@
+import { useRef, useState } from 'react';
+
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
+import { parseRecording } from '@/dev/recordings/parseRecording';
+import type { NightScript } from '@/dev/simulation/simulationStore';
 import { formatDuration } from '@/src/domain/quantities';
 import { MINUTE_MS } from '@/src/domain/time';
 import { HEART_RATE_SLOT_MS } from '@/watch/sensing/epochSignals';
-import { useRef, useState } from 'react';
-
-import { parseRecording } from '@/dev/recordings/parseRecording';
-import type { NightScript } from '@/dev/simulation/simulationStore';
 
 import { useSimulation, useSimulationState } from './useSimulation';
 

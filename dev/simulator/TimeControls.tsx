@@ -1,13 +1,13 @@
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Quantity } from '@/components/ui/Figure';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
-import { EPOCH_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time';
-import { StyleSheet, View } from 'react-native';
-
 import { BEDTIME } from '@/dev/simulation/simulationStore';
+import { EPOCH_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time';
 
 import { formatClockDate, formatClockTime } from './formatClock';
 import { useSimulation, useSimulationState } from './useSimulation';

@@ -1,11 +1,12 @@
+import { useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import Animated from 'react-native-reanimated';
+
 import { Touchable } from '@/components/ui/Touchable';
 import { DARK_COLORS } from '@/src/theme/colors';
 import { RADII } from '@/src/theme/metrics';
 import { FONTS } from '@/src/theme/typography';
 import type { ScreenButton } from '@/watch/hostProtocol';
-import { useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { useSimulation } from './useSimulation';
 

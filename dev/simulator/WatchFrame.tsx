@@ -1,7 +1,8 @@
-import { DARK_COLORS } from '@/src/theme/colors';
-import { FONTS } from '@/src/theme/typography';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { DARK_COLORS } from '@/src/theme/colors';
+import { FONTS } from '@/src/theme/typography';
 
 import { useSimulation, useSimulationState } from './useSimulation';
 import { WatchButton } from './WatchButton';
