@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { SIMULATION_STORAGE_KEY, type SimulationState } from '@/dev/simulation/simulationStore';
+import { MINUTE_MS } from '@/src/domain/time';
 
 /** A Monday at 23:00 in the browser's time zone: eight hours before the default wake time. */
 const DEFAULT_LOCAL_TIME = '2027-01-11T23:00';
@@ -13,7 +14,7 @@ interface PlanOptions {
 }
 
 interface DreamOptions {
-  body: string;
+  body?: string;
   title?: string;
   date?: string;
   lucid?: boolean;
@@ -74,6 +75,13 @@ export class SimulatorDriver {
     const reload = this.page.waitForEvent('load');
     await this.pressControl('Add three months of sample data');
     await reload;
+  }
+
+  /** Freezes the browser's real-time timers, so that only `page.clock` advances them. */
+  async pauseTimers() {
+    const now = Date.now();
+    await this.page.clock.install({ time: now });
+    await this.page.clock.pauseAt(now + MINUTE_MS);
   }
 
   async pressButton(name: string | RegExp) {
@@ -160,13 +168,13 @@ export class SimulatorDriver {
   }
 
   async openLastReport() {
-    await this.pressButton(/^Last night/);
+    await this.pressButton(/^(Last night|Tonight)/);
     await expect(getButton(this.phone, 'Write dream')).toBeVisible();
   }
 
   /** Fills in the open editor and saves. */
   async saveDream({ body, title, date, lucid, signs = [] }: DreamOptions) {
-    await this.getField('What happened?').fill(body);
+    if (body) await this.getField('What happened?').fill(body);
     if (title) await this.getField('Title').fill(title);
     for (const sign of signs) {
       await this.getField('Find or add a sign').fill(sign);

@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+
+/** Makes every write to the app's keys fail, as a full disk does. Returns a function that ends the fault. */
+export async function failAppWrites(page: Page): Promise<() => Promise<void>> {
+  const originalSetItem = await page.evaluateHandle(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key.startsWith('dreamwick/'))
+        throw new DOMException(`injected fault: no space for key "${key}"`, 'QuotaExceededError');
+      setItem.call(this, key, value);
+    };
+    return setItem;
+  });
+  return () =>
+    originalSetItem.evaluate((setItem) => {
+      Storage.prototype.setItem = setItem;
+    });
+}
+
+export async function overwriteKeyAndRelaunch(page: Page, key: string, value: string) {
+  await page.evaluate((entry) => localStorage.setItem(entry.key, entry.value), { key, value });
+  await page.reload();
+}
+
+/** Relaunches with key listing broken. Returns a function that ends the fault. */
+export async function relaunchWithUnreadableStorage(page: Page): Promise<() => Promise<void>> {
+  await page.evaluate(() => sessionStorage.setItem('isUnreadable', 'true'));
+  await page.addInitScript(() => {
+    const { key } = Storage.prototype;
+    Storage.prototype.key = function (index) {
+      if (sessionStorage.getItem('isUnreadable'))
+        throw new Error(`injected fault: cannot read key at index ${index}`);
+      return key.call(this, index);
+    };
+  });
+  await page.reload();
+  return () => page.evaluate(() => sessionStorage.removeItem('isUnreadable'));
+}
