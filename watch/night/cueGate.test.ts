@@ -42,6 +42,13 @@ describe('eligibility', () => {
 });
 
 describe('playback', () => {
+  test('a wake buzz replaces a cue that is due at the same time', () => {
+    const watch = startDreamingNight({}, { wbtbEnabled: true, wbtbTime: '03:00' });
+
+    expect(watch.finishNight(245).cues).toEqual([]);
+    expect(watch.getEffects('playPulses')).toMatchObject([{ minute: 240 }]);
+  });
+
   test('a cue plays the planned rhythm at the planned strength', () => {
     const watch = startDreamingNight({}, { rhythm: 'B', strength: 1 });
 

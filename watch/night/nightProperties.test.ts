@@ -69,11 +69,12 @@ test('the random nights include undisturbed cues, awakenings and disabled cues',
   expect(sessions.some(({ cueCount, awakenings }) => cueCount > awakenings)).toBe(true);
 });
 
-test('a cue is stored exactly when the four conditions hold', () => {
-  assertForRandomNights(({ epochs: { stages }, cues, cueIndexes }) => {
+test('a cue is stored exactly when the four conditions hold and no wake buzz starts', () => {
+  assertForRandomNights(({ epochs: { stages }, cues, cueIndexes, wbtbEnabled }) => {
     const expectedIndexes = [];
     let awakeningCount = 0;
     for (let index = CUE_WINDOW_EPOCH_INDEX; index < stages.length; index++) {
+      if (wbtbEnabled && index === WBTB_EPOCH_INDEX) continue;
       const minutesSinceCue = (index - (expectedIndexes.at(-1) ?? -Infinity)) / 2;
       const isSustained = stages.slice(index - 5, index) === 'rrrrr';
       if (isSustained && minutesSinceCue >= 10 * 2 ** awakeningCount && awakeningCount < 3) {
