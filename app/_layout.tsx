@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { LoadFailureScreen } from '@/components/shell/LoadFailureScreen';
@@ -38,6 +39,7 @@ export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const loadStatus = useAppState((state) => state.loadStatus);
   const isOnboarded = useAppState((state) => state.settings.disclaimerAccepted);
+  const isMotionReduced = useReducedMotion();
   const isReady = (areFontsLoaded || fontError !== null) && loadStatus !== 'loading';
 
   useEffect(() => {
@@ -49,7 +51,13 @@ export default function RootLayout() {
     <AppProviders>
       {loadStatus === 'ready' ? (
         <Stack
-          screenOptions={{ headerShown: false, animation: 'fade', animationDuration: FADE_MS }}
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'none' : 'fade',
+            animationDuration: FADE_MS,
+            // A back swipe from anywhere but the edge would compete with scrubbing the report.
+            fullScreenGestureEnabled: false,
+          }}
         >
           <Stack.Protected guard={isOnboarded}>
             {ROUTES_AFTER_ONBOARDING.map((name) => (

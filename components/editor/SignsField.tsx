@@ -60,6 +60,7 @@ export function SignsField({ control }: { control: Control<EntryFormValues> }) {
             returnKeyType="done"
             submitBehavior="submit"
             isInvalid={errorMessage !== undefined}
+            text={query}
             onChangeText={setQuery}
             onSubmitEditing={handleSubmit}
           />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/ListCard';
@@ -7,26 +8,38 @@ import { useAppState, useAppStore } from '@/src/hooks/useAppStore';
 import { useToday } from '@/src/hooks/useClock';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
 
+// These cards stay mounted under the editor, so they select only what they show and skip most keystrokes.
+
 export function DraftCards() {
+  const draftIds = useAppState(useShallow((state) => state.drafts.map(({ id }) => id)));
+  return draftIds.map((draftId) => <DraftCard key={draftId} draftId={draftId} />);
+}
+
+function DraftCard({ draftId }: { draftId: string }) {
   const store = useAppStore();
-  const drafts = useAppState((state) => state.drafts);
   const { formatRelativeDate } = useDateFormatters();
   const today = useToday();
+  const summary = useAppState(
+    useShallow((state) => {
+      const draft = state.drafts.find(({ id }) => id === draftId);
+      return draft && { heading: createPreview(draft).heading, date: draft.date };
+    }),
+  );
+  if (!summary) return null;
 
-  function openDraft(draftId: string) {
+  function openDraft() {
     const isSaved = store.state.getState().entries.some(({ id }) => id === draftId);
     router.navigate(
       isSaved ? `/dream/${draftId}` : { pathname: '/dream/new', params: { draftId } },
     );
   }
 
-  return drafts.map((draft) => (
+  return (
     <ListCard
-      key={draft.id}
-      title={createPreview(draft).heading}
-      details={[formatRelativeDate(draft.date, today), 'Not saved yet']}
+      title={summary.heading}
+      details={[formatRelativeDate(summary.date, today), 'Not saved yet']}
       accessory={<Badge label="Draft" icon="create-outline" />}
-      onPress={() => openDraft(draft.id)}
+      onPress={openDraft}
     />
-  ));
+  );
 }

@@ -20,12 +20,13 @@ export function JournalFilters({ filter, onChange }: JournalFiltersProps) {
       <TextField
         label="Search dreams"
         placeholder="Search dreams"
-        defaultValue={filter.query}
+        text={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="always"
         returnKeyType="search"
+        style={styles.search}
       />
       <FlatList
         horizontal
@@ -33,7 +34,7 @@ export function JournalFilters({ filter, onChange }: JournalFiltersProps) {
         initialNumToRender={5}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.pills}
+
         contentContainerStyle={styles.pillsContent}
         ListHeaderComponent={
           <ChoicePill
@@ -58,6 +59,6 @@ export function JournalFilters({ filter, onChange }: JournalFiltersProps) {
 }
 
 const styles = StyleSheet.create({
-  pills: { marginHorizontal: -PAGE_PADDING },
+  search: { marginHorizontal: PAGE_PADDING },
   pillsContent: { gap: 6, paddingHorizontal: PAGE_PADDING },
 });

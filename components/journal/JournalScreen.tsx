@@ -35,23 +35,26 @@ export function JournalScreen() {
   return (
     <ListScreen
       header={
-        <TabHeader
-          caption={isHistoryReady ? caption : 'Your dreams'}
-          title="Journal"
-          accessory={
-            <IconButton
-              icon="pricetags-outline"
-              label="Dream signs"
-              onPress={() => router.push('/signs')}
-            />
-          }
-        />
+        <>
+          <TabHeader
+            caption={isHistoryReady ? caption : 'Your dreams'}
+            title="Journal"
+            accessory={
+              <IconButton
+                icon="pricetags-outline"
+                label="Dream signs"
+                onPress={() => router.push('/signs')}
+              />
+            }
+          />
+          {entries.length > 0 && <JournalFilters filter={filter} onChange={setFilter} />}
+        </>
       }
+      listKey={JSON.stringify(deferredFilter)}
       data={matches}
       renderItem={({ item }) => <EntryCard entry={item} />}
       ListHeaderComponent={
         <Column>
-          {entries.length > 0 && <JournalFilters filter={filter} onChange={setFilter} />}
           <DraftCards />
         </Column>
       }

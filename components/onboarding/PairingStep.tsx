@@ -17,8 +17,13 @@ const POINTS: Point[] = [
     text: 'Plan the night here, press Start on your wrist, and read the report in the morning.',
   },
   {
+    icon: 'volume-mute-outline',
+    title: 'Use Silent Mode',
+    text: 'Switch it on at bedtime, or the watch may chime as it taps.',
+  },
+  {
     icon: 'book-outline',
-    title: 'Without one',
+    title: 'Without a watch',
     text: 'The journal, training, reminders and trends all work on the phone alone.',
   },
 ];

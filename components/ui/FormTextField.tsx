@@ -15,7 +15,7 @@ import { TextField, type TextFieldProps } from './TextField';
 /** The counter appears once the text reaches this fraction of `characterLimit`. */
 const COUNTER_THRESHOLD = 0.75;
 
-interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+interface FormTextFieldProps<Values extends FieldValues> extends Omit<TextFieldProps, 'text'> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   characterLimit: number;
@@ -51,7 +51,7 @@ export function FormTextField<Values extends FieldValues>({
       </Row>
       <TextField
         ref={ref}
-        defaultValue={value}
+        text={value}
         onChangeText={onChange}
         isInvalid={error !== undefined}
         {...fieldProps}

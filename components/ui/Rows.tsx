@@ -85,7 +85,7 @@ export function Toggle({ label, isOn, onChange }: ToggleProps) {
   return (
     <View>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={isOn}
         onValueChange={onChange}
         hitSlop={10}

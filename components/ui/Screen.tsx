@@ -56,6 +56,8 @@ interface ListScreenProps<Item> extends Pick<
   'data' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent'
 > {
   header: ReactNode;
+  /** A change restarts the list from its top, so only the first rows are drawn again. */
+  listKey?: string;
   /** Drawn over the list: the add button and any open sheet. */
   children?: ReactNode;
 }
@@ -63,6 +65,7 @@ interface ListScreenProps<Item> extends Pick<
 /** A page whose content is a virtualised list. */
 export function ListScreen<Item extends { id: string }>({
   header,
+  listKey,
   children,
   ...listProps
 }: ListScreenProps<Item>) {
@@ -73,9 +76,10 @@ export function ListScreen<Item extends { id: string }>({
     <View style={[styles.page, { paddingTop: insets.top }]}>
       {header}
       <FlatList
-        initialNumToRender={7}
+        key={listKey}
+        initialNumToRender={5}
         maxToRenderPerBatch={5}
-        windowSize={7}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[

@@ -59,7 +59,11 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
         onAccessibilityEscape={onClose}
         style={styles.scrim}
       >
-        <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.flexible}
+        >
           <Pressable
             accessible={false}
             tabIndex={-1}

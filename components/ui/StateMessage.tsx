@@ -38,7 +38,7 @@ export function LoadingState({ label }: { label: string }) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={label} color={colors.ember} />
+      <ActivityIndicator accessibilityLabel={label} color={colors.ember} />
       <AppText variant="note" color="inkSecondary" isCentered>
         {label}
       </AppText>

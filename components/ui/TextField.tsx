@@ -1,5 +1,5 @@
 import { type Ref, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { createThemedStyles, useColors } from '@/src/theme/colorContext';
 import { getMaxFontScale, RADII } from '@/src/theme/metrics';
@@ -9,11 +9,25 @@ const FONT_SIZE = 16;
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
-  'value' | 'maxLength' | 'onFocus' | 'onBlur'
+  'value' | 'defaultValue' | 'maxLength' | 'onFocus' | 'onBlur'
 > {
   label: string;
+  /** The latest text from `onChangeText`. Changing it does not change the field. */
+  text: string;
   isInvalid?: boolean;
   ref?: Ref<TextInput>;
+}
+
+/**
+ * React Native writes `defaultValue` to the native field when it changes, and also when the text's
+ * colour or size does. So it follows `text` only at those moments, where a stale value would
+ * replace what was typed.
+ */
+function useDefaultText(text: string): string {
+  const styleKey = `${useColors().scheme} ${useWindowDimensions().fontScale}`;
+  const [snapshot, setSnapshot] = useState({ styleKey, text });
+  if (snapshot.styleKey !== styleKey) setSnapshot({ styleKey, text });
+  return snapshot.text;
 }
 
 /**
@@ -23,24 +37,24 @@ export interface TextFieldProps extends Omit<
 export function TextField({
   label,
   isInvalid = false,
-  defaultValue,
+  text,
   style,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
   const styles = useStyles();
-  // React Native applies a changed `defaultValue` to the native field, so only the first is used.
-  const [initialText] = useState(defaultValue);
+  const defaultText = useDefaultText(text);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <TextInput
       aria-label={label}
-      defaultValue={initialText}
+      defaultValue={defaultText}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       placeholderTextColor={colors.inkSecondary}
       cursorColor={colors.ember}
+      selectionColor={colors.emberScale[2]}
       keyboardAppearance={colors.scheme}
       maxFontSizeMultiplier={getMaxFontScale(FONT_SIZE)}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
