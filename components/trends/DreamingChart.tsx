@@ -4,8 +4,9 @@ import { ChartFrame } from '@/components/charts/ChartFrame';
 import { createChartTheme, FADING_FILL, Y_LABEL_WIDTH } from '@/components/charts/chartTheme';
 import { AppText } from '@/components/ui/AppText';
 import { NightCard } from '@/components/ui/NightCard';
+import { listDates } from '@/src/domain/calendar';
 import { formatCount } from '@/src/domain/quantities';
-import { getDreamingMinutes, listDates, type Night } from '@/src/domain/trends';
+import { getDreamingMinutes, type Night } from '@/src/domain/trends';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
 import { DARK_COLORS } from '@/src/theme/colors';
 

@@ -26,7 +26,7 @@ export function getButton(scope: Locator, name: string | RegExp): Locator {
 }
 
 /** Screens below the top of the stack stay mounted, so only visible text counts. */
-export function getText(scope: Locator, text: string | RegExp): Locator {
+function getText(scope: Locator, text: string | RegExp): Locator {
   return scope.getByText(text).filter({ visible: true });
 }
 

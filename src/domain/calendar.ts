@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 import { type CalendarDate, DAY_MS, MINUTE_MS, type TimeZone } from './time';
@@ -10,11 +11,18 @@ import { type CalendarDate, DAY_MS, MINUTE_MS, type TimeZone } from './time';
 const TRANSITION_STEP_MS = 15 * MINUTE_MS;
 
 export function toCalendarDate(at: number | Date): CalendarDate {
-  return lightFormat(at, 'yyyy-MM-dd');
+  return formatISO(at, { representation: 'date' });
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** Lists each date from `firstDate` to `lastDate`, inclusive. */
+export function listDates(firstDate: CalendarDate, lastDate: CalendarDate): CalendarDate[] {
+  return eachDayOfInterval({ start: parseISO(firstDate), end: parseISO(lastDate) }).map(
+    toCalendarDate,
+  );
 }
 
 function getLocalUtcOffsetMin(at: number): number {

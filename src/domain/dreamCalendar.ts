@@ -1,7 +1,7 @@
-import { addCalendarDays } from './calendar';
+import { addCalendarDays, listDates } from './calendar';
+import { groupByDateSince } from './collections';
 import type { JournalEntry } from './records';
 import type { CalendarDate } from './time';
-import { listDates } from './trends';
 
 export const CALENDAR_WEEK_COUNT = 13;
 
@@ -19,10 +19,10 @@ export function buildDreamCalendar(
 ): CalendarDay[][] {
   const daysSinceWeekStart = (new Date(today).getUTCDay() - firstWeekday + 7) % 7;
   const startDate = addCalendarDays(today, -daysSinceWeekStart - 7 * (CALENDAR_WEEK_COUNT - 1));
-  const recentEntries = entries.filter(({ date }) => date >= startDate);
+  const entriesByDate = groupByDateSince(entries, startDate);
 
   const days = listDates(startDate, today).map((date) => {
-    const dreams = recentEntries.filter((entry) => entry.date === date);
+    const dreams = entriesByDate.get(date) ?? [];
     return { date, dreamCount: dreams.length, isLucid: dreams.some(({ lucid }) => lucid) };
   });
   return Array.from({ length: CALENDAR_WEEK_COUNT }, (_, index) =>

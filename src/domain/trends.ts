@@ -1,4 +1,5 @@
 import { addCalendarDays } from './calendar';
+import { groupByDateSince } from './collections';
 import type { SleepSession } from './nightRecords';
 import type { JournalEntry } from './records';
 import type { CalendarDate } from './time';
@@ -22,22 +23,15 @@ export function getRangeStart(today: CalendarDate, dayCount: number): CalendarDa
   return addCalendarDays(today, 1 - dayCount);
 }
 
-/** Lists each date from `firstDate` to `lastDate`, inclusive. */
-export function listDates(firstDate: CalendarDate, lastDate: CalendarDate): CalendarDate[] {
-  const dates = [];
-  for (let date = firstDate; date <= lastDate; date = addCalendarDays(date, 1)) dates.push(date);
-  return dates;
-}
-
 /** Groups the records dated `startDate` or later, oldest first. There is no upper bound, so a flight west hides nothing. */
 export function groupNightsSince(records: DatedRecords, startDate: CalendarDate): Night[] {
-  const sessions = records.sessions.filter(({ date }) => date >= startDate);
-  const entries = records.entries.filter(({ date }) => date >= startDate);
-  const dates = new Set([...sessions, ...entries].map(({ date }) => date));
+  const sessionsByDate = groupByDateSince(records.sessions, startDate);
+  const entriesByDate = groupByDateSince(records.entries, startDate);
+  const dates = new Set([...sessionsByDate.keys(), ...entriesByDate.keys()]);
   return [...dates].sort().map((date) => ({
     date,
-    sessions: sessions.filter((session) => session.date === date),
-    entries: entries.filter((entry) => entry.date === date),
+    sessions: sessionsByDate.get(date) ?? [],
+    entries: entriesByDate.get(date) ?? [],
   }));
 }
 

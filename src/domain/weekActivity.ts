@@ -1,6 +1,7 @@
+import { listDates } from './calendar';
 import type { TrainingSession } from './records';
 import type { CalendarDate } from './time';
-import { type DatedRecords, getRangeStart, groupNightsSince, listDates } from './trends';
+import { type DatedRecords, getRangeStart, groupNightsSince } from './trends';
 
 export interface DayActivity {
   date: CalendarDate;
