@@ -76,7 +76,7 @@ function generateStages(epochCount: number, profile: SleepProfile, random: Rando
 }
 
 /** Generates sensor rows that are typical of `stages`, which has one entry per epoch. */
-export function generateRows(stages: readonly Stage[], random: Random): RecordingRow[] {
+function generateRows(stages: readonly Stage[], random: Random): RecordingRow[] {
   let offsetBpm = STAGE_SIGNATURES.wake.offsetBpm;
   let swingBpm = 0;
 

@@ -18,6 +18,8 @@ type Column = (typeof COLUMNS)[number];
 const DELIMITERS = [',', ';', '\t'];
 const MAX_TIME_SECONDS = DAY_MS / SECOND_MS;
 const NUMBER_PATTERN = /^(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+/** `1,234` has a thousands separator or a decimal comma, depending on the locale. */
+const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d?,\d{3}$/;
 
 interface DataLine {
   lineNumber: number;
@@ -34,8 +36,9 @@ function normalizeColumnName(cell: string): string {
 
 /** Splits `text` with the delimiter that yields a `t_s` cell. Lines above that one are a title. */
 function findTable(text: string): { lines: string[][]; headerIndex: number } {
+  const normalizedText = text.replace(/\r\n?/g, '\n');
   for (const delimiter of DELIMITERS) {
-    const { data: lines, errors } = Papa.parse<string[]>(text, { delimiter });
+    const { data: lines, errors } = Papa.parse<string[]>(normalizedText, { delimiter });
     const headerIndex = lines.findIndex((cells) => cells.map(normalizeColumnName).includes('t_s'));
     if (headerIndex === -1) continue;
     if (errors.length > 0) throw createLineError((errors[0].row ?? 0) + 1, errors[0].message);
@@ -74,6 +77,10 @@ function readDataLines(text: string): DataLine[] {
 function parseNumber({ lineNumber, cells }: DataLine, column: Column): number | null {
   const cell = cells[column];
   if (cell === '') return null;
+  if (AMBIGUOUS_NUMBER_PATTERN.test(cell)) {
+    const fix = 'use a decimal point and no thousands separator';
+    throw createLineError(lineNumber, `${column} "${cell}" is ambiguous; ${fix}`);
+  }
   const decimalText = cell.replace(',', '.');
   if (!NUMBER_PATTERN.test(decimalText)) {
     throw createLineError(lineNumber, `${column} must be a non-negative number, found "${cell}"`);

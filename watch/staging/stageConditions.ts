@@ -9,6 +9,8 @@ import {
 
 const VARIABILITY_WINDOW_EPOCHS = 4;
 const DREAMING_VARIABILITY_SD_COUNT = 1;
+/** The typical ratio of variability in lab-scored deep sleep to its baseline. */
+const STEADY_VARIABILITY_RATIO = 0.4;
 
 /** The measures of an epoch that are compared with the calibration. */
 export interface EpochMeasures {
@@ -34,7 +36,7 @@ export function createEpochMeasurer(): (signals: EpochSignals) => EpochMeasures 
   };
 }
 
-function isStill({ motion }: EpochMeasures, calibration: Calibration): boolean {
+export function isStill({ motion }: EpochMeasures, calibration: Calibration): boolean {
   return motion < calibration.stillnessBaseline;
 }
 
@@ -49,6 +51,6 @@ export function isDeepSleepLikely(measures: EpochMeasures, calibration: Calibrat
   return (
     isStill(measures, calibration) &&
     measures.hrBpm <= calibration.restingHr &&
-    measures.hrVariability < calibration.hrVarBaseline / 2
+    measures.hrVariability < STEADY_VARIABILITY_RATIO * calibration.hrVarBaseline
   );
 }

@@ -2,22 +2,25 @@ import { EPOCH_MS, MINUTE_MS } from '@/src/domain/time';
 
 export const EPOCHS_PER_MINUTE = MINUTE_MS / EPOCH_MS;
 
+/** `probability` must be in `[0, 1)`. */
+export function getSortedQuantile(sortedValues: ArrayLike<number>, probability: number): number {
+  return sortedValues[Math.floor(probability * sortedValues.length)];
+}
+
 /** An exponentially weighted mean of per-epoch values, in which each value has its own weight. */
 export class MovingAverage {
   private readonly decay: number;
   private totalWeight = 0;
+  private mean = 0;
 
-  constructor(
-    timeConstantMin: number,
-    private mean = 0,
-  ) {
+  constructor(timeConstantMin: number) {
     this.decay = 1 - 1 / (timeConstantMin * EPOCHS_PER_MINUTE);
   }
 
-  /** Advances one epoch and returns the mean. A `weight` of 0 marks a missing value. */
+  /** Advances one epoch and returns the mean. `weight` must be positive. */
   update(value: number, weight = 1): number {
     this.totalWeight = this.totalWeight * this.decay + weight;
-    if (weight > 0) this.mean += ((value - this.mean) * weight) / this.totalWeight;
+    this.mean += ((value - this.mean) * weight) / this.totalWeight;
     return this.mean;
   }
 }
@@ -28,7 +31,7 @@ export class SlidingWindow {
   private readonly values: number[] = [];
   private readonly sortedValues: number[] = [];
 
-  constructor(lengthMin: number, initialValue: number, initialCount = 1) {
+  constructor(lengthMin: number, initialValue: number, initialCount: number) {
     this.capacity = lengthMin * EPOCHS_PER_MINUTE;
     for (let count = 0; count < initialCount; count++) this.push(initialValue);
   }
@@ -43,7 +46,7 @@ export class SlidingWindow {
   }
 
   getQuantile(probability: number): number {
-    return this.sortedValues[Math.round(probability * (this.sortedValues.length - 1))];
+    return getSortedQuantile(this.sortedValues, probability);
   }
 
   /** Returns the fraction of the window that is below `value`. */
@@ -61,4 +64,13 @@ export class SlidingWindow {
     }
     return low;
   }
+}
+
+/** Returns a function that counts its consecutive calls with `true`. */
+export function createRunCounter(): (isConditionMet: boolean) => number {
+  let runLength = 0;
+  return (isConditionMet) => {
+    runLength = isConditionMet ? runLength + 1 : 0;
+    return runLength;
+  };
 }
