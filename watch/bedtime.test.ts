@@ -32,6 +32,15 @@ describe('W1', () => {
     expect(watch.getScreenText()).toContain(`Until ${expected}`);
   });
 
+  test.each([
+    [false, true],
+    [true, false],
+  ])('with soundsOn %p, whether it advises Silent Mode is %p', (soundsOn, expected) => {
+    expect(new TestWatch({ plan: { soundsOn } }).getScreenText().includes('Silent Mode')).toBe(
+      expected,
+    );
+  });
+
   test('it returns when W3 is dismissed', () => {
     const watch = startNight();
     watch.finishNight(1);
@@ -95,6 +104,23 @@ describe('Start', () => {
       wakeAt: BEDTIME_AT + 8 * HOUR_MS,
       date: '2027-01-12',
     });
+  });
+
+  test('a timeout buzzes, and the sensors stop only on the next tick', () => {
+    const watch = startNight({ script: () => ({ hrBpm: null }) });
+
+    watch.runUntilMinute(2);
+
+    expect(watch.getEffects('playPulses')).toMatchObject([{ minute: 1 }]);
+    expect(watch.getEffects('stopSensors')).toMatchObject([{ minute: 65 / 60 }]);
+  });
+
+  test('a sensor failure before the first readings buzzes', () => {
+    const watch = startNight();
+
+    watch.host.dispatchEvent({ type: 'sensorFailure', reason: 'another workout is running' });
+
+    expect(watch.getEffects('playPulses')).toHaveLength(1);
   });
 
   test('a sensor failure before the first readings stores nothing', () => {

@@ -10,6 +10,7 @@ import { isPermissionDenied } from './permissions';
 import type { Profile } from './persistence/savedFiles';
 import type { WatchStore } from './persistence/watchStore';
 import { createPractice, type Practice } from './playback/practice';
+import { FAILURE_BUZZ_DURATION_MS, playFailureBuzz } from './playback/pulses';
 import type { ButtonId } from './screens/buttons';
 import { isPlausibleHeartRate } from './sensing/epochAssembler';
 
@@ -38,6 +39,8 @@ export interface Bedtime {
   getPracticeProgress: Practice['getProgress'];
   getStartFailure(): StartFailure | null;
   isStarting(): boolean;
+  /** True during the buzz of a Start that timed out, which needs its workout session. */
+  isTimeoutBuzzPlaying(device: DeviceState): boolean;
   isWbtbSkipped(plan: SessionPlan, device: DeviceState): boolean;
   handlePress(buttonId: ButtonId, randomId: string, device: DeviceState): void;
   /** Returns the night that Start began, once both sensors have delivered data. */
@@ -57,6 +60,7 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
   let pendingPress: (SensorPress & { deadlineMs: number }) | null = null;
   let pendingStart: PendingStart | null = null;
   let startFailure: StartFailure | null = null;
+  let timeoutBuzzEndMs = -Infinity;
   let wbtbSkip: { planId: string; expiresAt: number } | null = null;
 
   function isWbtbSkipped(plan: SessionPlan, device: DeviceState): boolean {
@@ -74,6 +78,8 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
   function abortStart(failure: StartFailure | null): void {
     pendingStart = null;
     startFailure = failure;
+    // The wrist may already be down, with the user unaware that no night is running.
+    if (failure) playFailureBuzz(emit);
   }
 
   function beginStart(
@@ -131,7 +137,10 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
       resetState();
       return start.session;
     }
-    if (device.monotonicMs >= start.deadlineMs) abortStart(start.hasPulse ? 'noMotion' : 'noPulse');
+    if (device.monotonicMs >= start.deadlineMs) {
+      abortStart(start.hasPulse ? 'noMotion' : 'noPulse');
+      timeoutBuzzEndMs = device.monotonicMs + FAILURE_BUZZ_DURATION_MS;
+    }
     return null;
   }
 
@@ -139,6 +148,7 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
     getPracticeProgress: practice.getProgress,
     getStartFailure: () => startFailure,
     isStarting: () => pendingStart !== null,
+    isTimeoutBuzzPlaying: (device) => device.monotonicMs < timeoutBuzzEndMs,
     isWbtbSkipped,
     resetState,
     handlePress(buttonId, randomId, device) {

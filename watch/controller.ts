@@ -121,7 +121,7 @@ export function createController(
   }
 
   function getSensorUse(device: DeviceState): typeof sensorUse {
-    if (session || bedtime.isStarting()) return 'night';
+    if (session || bedtime.isStarting() || bedtime.isTimeoutBuzzPlaying(device)) return 'night';
     // With the wrist down, haptics play only during a workout session.
     return bedtime.getPracticeProgress() && !isPermissionDenied(device) ? 'practice' : null;
   }

@@ -27,6 +27,10 @@ describe('Wake Back to Bed', () => {
     }
   });
 
+  test('the buzz starts after a lead time of one second', () => {
+    expect(runUntilWbtb().getEffects('playPulses')[0].pulses[0].offsetMs).toBe(1000);
+  });
+
   test('the screen says to stay up and shows the intention', () => {
     expect(runUntilWbtb().getScreenText()).toContain('Stay up 15 min\nLook at my hands');
   });

@@ -49,19 +49,19 @@ describe('playback', () => {
     expect(watch.getEffects('playPulses')).toMatchObject([{ minute: 240 }]);
   });
 
-  test('a cue plays the planned rhythm at the planned strength', () => {
+  test('a cue plays the planned rhythm and strength after a lead time of one second', () => {
     const watch = startDreamingNight({}, { rhythm: 'B', strength: 1 });
 
     const { cues } = watch.finishNight(245);
 
     expect(cues).toMatchObject([{ rhythm: 'B', strength: 1, outcome: 'noWake', nextGapMin: 10 }]);
     expect(watch.getEffects('playPulses')).toMatchObject([
-      { pulses: [0, 1200, 2400].map((offsetMs) => ({ offsetMs, haptic: 'click' })) },
+      { pulses: [1000, 2200, 3400].map((offsetMs) => ({ offsetMs, haptic: 'click' })) },
     ]);
   });
 
   test.each([
-    [true, [{ rhythm: 'A', volume: 0.5 }]],
+    [true, [{ rhythm: 'A', offsetMs: 1000, volume: 0.5 }]],
     [false, []],
   ])('soundsOn %p plays the sounds %j', (soundsOn, expected) => {
     const watch = startDreamingNight({}, { soundsOn });

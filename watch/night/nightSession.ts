@@ -124,7 +124,7 @@ export function createNightSession(options: NightSessionOptions): NightSession {
 
     // Saved before it plays, so that a crash cannot repeat it.
     commitChange({ type: 'cue', epochIndex: state.epochs.length });
-    playCue(emit, plan, 0);
+    playCue(emit, plan);
   }
 
   return {

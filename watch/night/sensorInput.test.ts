@@ -33,7 +33,7 @@ function sendRawTicks(watch, { durationS, tickS = 5, rateHz = 50, delayS = 0, ge
 /** Shakes the accelerometer for 250 ms, starting `lagMs` after each pulse of the first cue. */
 function createVibration(lagMs) {
   return (sampleMs) => {
-    const isVibrating = [0, 400, 1600, 2000].some((offsetMs) => {
+    const isVibrating = [1000, 1400, 2600, 3000].some((offsetMs) => {
       const sinceMs = sampleMs - (90 * 60_000 + 5000 + offsetMs + lagMs);
       return sinceMs >= 0 && sinceMs < 250;
     });

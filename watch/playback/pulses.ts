@@ -10,6 +10,9 @@ export const HAPTIC_DURATIONS_MS: Record<WatchHaptic, number> = {
   notification: 800,
 };
 
+/** Offsets count from the event, and the host computes and writes files before it can play. */
+const LEAD_TIME_MS = 1000;
+
 function repeatPulse(
   haptic: WatchHaptic,
   startMs: number,
@@ -17,7 +20,7 @@ function repeatPulse(
   count: number,
 ): Pulse[] {
   return Array.from({ length: count }, (_, index) => ({
-    offsetMs: startMs + index * intervalMs,
+    offsetMs: LEAD_TIME_MS + startMs + index * intervalMs,
     haptic,
   }));
 }
@@ -29,7 +32,12 @@ const WAKE_BUZZ_PULSES = [
   ...repeatPulse('notification', 15_000, 1000, 10),
 ];
 
-export function playCue(emit: EmitEffect, plan: SessionPlan, delayMs: number): void {
+const FAILURE_BUZZ_PULSES = repeatPulse('notification', 0, 1000, 3);
+export const FAILURE_BUZZ_DURATION_MS = Math.max(
+  ...FAILURE_BUZZ_PULSES.map(({ offsetMs, haptic }) => offsetMs + HAPTIC_DURATIONS_MS[haptic]),
+);
+
+export function playCue(emit: EmitEffect, plan: SessionPlan, delayMs = LEAD_TIME_MS): void {
   const { watchHaptic, watchRepeatOffsetsMs, soundVolume } = STRENGTH_DEFINITIONS[plan.strength];
   const pulses = RHYTHM_DEFINITIONS[plan.rhythm].beatOffsetsMs.flatMap((beatOffsetMs) =>
     watchRepeatOffsetsMs.map((repeatOffsetMs) => ({
@@ -45,4 +53,8 @@ export function playCue(emit: EmitEffect, plan: SessionPlan, delayMs: number): v
 
 export function playWakeBuzz(emit: EmitEffect): void {
   emit({ type: 'playPulses', pulses: WAKE_BUZZ_PULSES });
+}
+
+export function playFailureBuzz(emit: EmitEffect): void {
+  emit({ type: 'playPulses', pulses: FAILURE_BUZZ_PULSES });
 }

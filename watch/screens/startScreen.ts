@@ -102,6 +102,14 @@ function buildWbtbLines(
   return [{ style: 'body', text: `Wake Back to Bed ${status}` }];
 }
 
+/** At most one line, so that Start stays near the top. */
+function buildHintLines(plan: SessionPlan, bedtime: Bedtime): ScreenLine[] {
+  const feelCueLines = buildFeelCueLines(bedtime.getPracticeProgress());
+  if (feelCueLines.length > 0) return feelCueLines;
+  // watchOS adds a chime to haptics unless Silent Mode is on.
+  return plan.soundsOn ? [] : [{ style: 'caption', text: 'Use Silent Mode tonight' }];
+}
+
 export const NO_PLAN_SCREEN: Screen = {
   id: 'noPlan',
   isDimmed: false,
@@ -157,7 +165,7 @@ export function buildStartScreen(profile: Profile, bedtime: Bedtime, device: Dev
         text: `${formatRhythm(plan.rhythm)}, ${formatStrength(plan.strength)}${plan.soundsOn ? ', with sound' : ''}`,
       },
       { style: 'quote', text: plan.intention },
-      ...buildFeelCueLines(bedtime.getPracticeProgress()),
+      ...buildHintLines(plan, bedtime),
     ],
     buttons,
   };
