@@ -69,7 +69,7 @@ export default function RootLayout() {
           </Stack.Protected>
         </Stack>
       ) : (
-        <LoadFailureScreen isNewerFormat={loadStatus === 'newerFormat'} />
+        <LoadFailureScreen loadStatus={loadStatus} />
       )}
     </AppProviders>
   );

@@ -11,6 +11,14 @@ describe('loading', () => {
     expect(app.storage.writeCount).toBe(0);
   });
 
+  test('an interrupted deletion of all data is reported as such, not as a failed load', async () => {
+    const app = await launchOnboardedApp();
+    app.storage.injectWriteFault(3, 'stop');
+    await expect(app.actions.deleteAllData()).rejects.toThrow();
+    await app.actions.loadData();
+    expect(app.state.loadStatus).toBe('eraseFailed');
+  });
+
   test('a failed load succeeds on retry', async () => {
     const { storage } = await launchOnboardedApp();
     jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('database is locked'));

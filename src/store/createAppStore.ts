@@ -10,7 +10,7 @@ import { dismissQuarantinedItems } from '@/src/storage/quarantine';
 import type { ActionContext } from './actionContext';
 import { Connection } from './connection';
 import { INITIAL_STATE } from './deriveState';
-import { eraseAllData, resumePendingErase } from './eraseAllData';
+import { eraseAllData, IncompleteEraseError, resumePendingErase } from './eraseAllData';
 import { createJournalActions } from './journalActions';
 import { createNightActions } from './nightActions';
 import { storeNight } from './nightOperations';
@@ -21,6 +21,11 @@ import { getSettings } from './queries';
 import type { AppState, AppStore, StoreDependencies } from './types';
 
 const RECENT_DAY_COUNT = 14;
+
+function getFailureStatus(error: unknown): AppState['loadStatus'] {
+  if (error instanceof NewerFormatError) return 'newerFormat';
+  return error instanceof IncompleteEraseError ? 'eraseFailed' : 'failed';
+}
 
 export function createAppStore(dependencies: StoreDependencies): AppStore {
   const { clock, keyValueStore, watchLink } = dependencies;
@@ -77,8 +82,9 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
       await resumePendingErase(dependencies);
       await openConnection();
     } catch (error) {
-      console.warn('loadData failed', error);
-      state.setState({ loadStatus: error instanceof NewerFormatError ? 'newerFormat' : 'failed' });
+      const loadStatus = getFailureStatus(error);
+      if (loadStatus !== 'newerFormat') console.warn('loadData failed', error);
+      state.setState({ loadStatus });
       return;
     }
     // The app may have stopped between storing a plan and passing it to the link.
@@ -93,7 +99,7 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
       await openConnection();
     } catch (error) {
       // The connection stays closed, because the resumed erase would remove any new data.
-      state.setState({ ...INITIAL_STATE, loadStatus: 'failed' });
+      state.setState({ ...INITIAL_STATE, loadStatus: getFailureStatus(error) });
       throw error;
     }
   }

@@ -2,6 +2,7 @@ import { type EntryDraft, journalEntrySchema } from '@/src/domain/records';
 import { sanitizeInputText } from '@/src/domain/text';
 import type { Tables } from '@/src/storage/database';
 
+import { logRejection } from './promises';
 import { findOrCreateSigns } from './signOperations';
 import type { StoreDependencies } from './types';
 
@@ -13,12 +14,12 @@ export function isExistingEntry(tables: Tables, entryId: string): boolean {
 function resolveSessionId(tables: Tables, draft: EntryDraft): string | null {
   if (draft.sessionId && !tables.deletedSessions.hasRow(draft.sessionId)) return draft.sessionId;
 
-  const lastSession = tables.sessions
+  const sessions = tables.sessions
     .getRows()
     .filter(({ date }) => date === draft.date)
-    .sort((left, right) => left.startAt - right.startAt)
-    .pop();
-  return lastSession?.id ?? null;
+    .sort((left, right) => right.startAt - left.startAt);
+  const session = sessions.find(({ sleepMinutes }) => sleepMinutes > 0) ?? sessions.at(0);
+  return session?.id ?? null;
 }
 
 /** The entry's row is the commit point. The draft outlives every other write. */
@@ -38,8 +39,18 @@ export async function storeEntry(
   });
 
   const signIds = (await findOrCreateSigns(tables, draft.signNames, createId)).map(({ id }) => id);
-  await tables.entryTags.addMissingRows(signIds.map((signId) => ({ entryId: entry.id, signId })));
-  await tables.entries.saveRows([entry]);
+  const storedSignIds = tables.entryTags.getChildRows(entry.id).map(({ signId }) => signId);
+  const addedTags = signIds
+    .filter((signId) => !storedSignIds.includes(signId))
+    .map((signId) => ({ entryId: entry.id, signId }));
+  await tables.entryTags.saveRows(addedTags);
+  try {
+    await tables.entries.saveRows([entry]);
+  } catch (error) {
+    await logRejection('removeAddedTags', tables.entryTags.removeRows(addedTags));
+    throw error;
+  }
+
   // The editor does not show a quarantined sign, so its absence from the draft is not a removal.
   const removedTags = tables.entryTags
     .getChildRows(entry.id)

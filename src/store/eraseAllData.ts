@@ -3,8 +3,11 @@ import { DATA_KEY_PREFIX, EPOCHS_KEY_PREFIX, PENDING_ERASE_KEY } from '@/src/sto
 import { isFulfilled } from './promises';
 import type { StoreDependencies } from './types';
 
+/** Some data may already be gone. */
+export class IncompleteEraseError extends Error {}
+
 /** Idempotent. `PENDING_ERASE_KEY` is written first and removed last, so a launch can resume it. */
-export async function eraseAllData(
+async function runEraseSteps(
   { keyValueStore, notifications, watchLink }: StoreDependencies,
   installationId: string | null,
 ): Promise<void> {
@@ -24,6 +27,17 @@ export async function eraseAllData(
   await notifications.replaceSchedule([]);
   if (installationId) await watchLink.erase(installationId);
   await keyValueStore.removeItem(PENDING_ERASE_KEY);
+}
+
+export async function eraseAllData(
+  dependencies: StoreDependencies,
+  installationId: string | null,
+): Promise<void> {
+  try {
+    await runEraseSteps(dependencies, installationId);
+  } catch (cause) {
+    throw new IncompleteEraseError(`Erasing installationId ${installationId} failed: ${cause}`);
+  }
 }
 
 export async function resumePendingErase(dependencies: StoreDependencies): Promise<void> {

@@ -142,7 +142,7 @@ describe('when one write fails and the app keeps running', () => {
     async (_, operation) => {
       const { runs, completedData } = await runWithFaultAtEachWrite(operation, 'fail');
       for (const { app } of runs) {
-        if (app.state.loadStatus === 'failed') await app.actions.loadData();
+        if (app.state.loadStatus !== 'ready') await app.actions.loadData();
         await operation(app);
         expect(getConfirmedData(app)).toEqual(completedData);
         expect(getConfirmedData(await app.relaunch())).toEqual(completedData);

@@ -1,6 +1,6 @@
 import { readStoredRows } from '@/dev/storage/inspectStorage';
-import { createDraft, NOW } from '@/dev/storage/recordFactories';
-import { launchOnboardedApp } from '@/dev/storage/testApp';
+import { createDraft, createNight, NOW } from '@/dev/storage/recordFactories';
+import { launchApp, launchOnboardedApp } from '@/dev/storage/testApp';
 import { DAY_MS } from '@/src/domain/time';
 
 let app;
@@ -42,6 +42,25 @@ describe('entries', () => {
     expect(app.state.entries).toMatchObject([
       { date: '2027-01-01', createdAt: NOW, updatedAt: app.now },
     ]);
+  });
+
+  test('an edit that fails to save adds no tag', async () => {
+    await app.actions.saveEntry(createDraft());
+    // The writes are the sign, the tag and then the entry.
+    app.storage.injectWriteFault(3, 'fail');
+    await expect(app.actions.saveEntry(createDraft({ signNames: ['sea'] }))).rejects.toThrow(
+      'entries',
+    );
+    expect(app.getSignNames('entry')).toEqual([]);
+  });
+
+  test('an entry linked to a start with no sleep moves to the night that follows it', async () => {
+    const emptyNight = createNight(app.state.settings.installationId, 'empty');
+    emptyNight.session.sleepMinutes = 0;
+    await app.deliverResult(emptyNight);
+    await app.actions.saveEntry(createDraft());
+    await app.deliverNight('slept');
+    expect(app.state.entries[0].sessionId).toBe('slept');
   });
 
   test('the dictation placeholder character is removed on save', async () => {
@@ -151,8 +170,8 @@ describe('drafts', () => {
       expect(readStoredRows(app.storage, 'drafts')).toEqual([]);
     });
 
-    test('suppresses an autosave that fires while it runs', async () => {
-      await Promise.all([closeDraft(), app.actions.saveDraft(otherDraft)]);
+    test('suppresses an autosave of the same draft that fires while it runs', async () => {
+      await Promise.all([closeDraft(), app.actions.saveDraft(draft)]);
       expect(readStoredRows(app.storage, 'drafts')).toEqual([]);
     });
 
@@ -162,6 +181,32 @@ describe('drafts', () => {
       await app.actions.saveDraft(draft);
       expect(readStoredRows(app.storage, 'drafts')).toEqual([]);
     });
+  });
+
+  test('dictated text that arrives during a save is kept as a draft', async () => {
+    await Promise.all([app.actions.saveEntry(draft), app.actions.saveDraft(otherDraft)]);
+    expect(app.state.drafts).toEqual([otherDraft]);
+  });
+
+  test.each([
+    ['renamed', () => app.actions.renameSign(getSignId('sea'), 'waves'), ['boat', 'waves']],
+    ['merged', () => app.actions.renameSign(getSignId('sea'), 'BOAT'), ['boat']],
+    ['deleted', () => app.actions.deleteSign(getSignId('sea')), ['boat']],
+  ])('a sign that is %s changes in drafts too', async (_, changeSign, expected) => {
+    const signNames = ['boat', 'sea'];
+    await app.actions.saveEntry({ ...draft, signNames });
+    await app.actions.saveDraft({ ...otherDraft, signNames });
+    await changeSign();
+    expect(app.state.drafts[0].signNames).toEqual(expected);
+  });
+
+  test('an entry deleted while the drafts were unreadable does not return as a draft', async () => {
+    await app.actions.saveEntry(draft);
+    await app.actions.saveDraft(otherDraft);
+    app.storage.unreadableKeys.add('dreamwick/data/drafts');
+    const secondRun = await launchApp(app.storage);
+    await secondRun.actions.deleteEntry(draft.id);
+    expect((await secondRun.relaunch()).state.drafts).toEqual([]);
   });
 
   test('discardDraft removes a draft whose write is still queued', async () => {

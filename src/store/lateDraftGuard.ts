@@ -1,8 +1,6 @@
 import { areDraftsEqual } from '@/src/domain/entryDrafts';
 import type { EntryDraft } from '@/src/domain/records';
 
-import { isFulfilled } from './promises';
-
 /** Stops an autosave from restoring a draft that has just been saved as an entry. */
 export class LateDraftGuard {
   private readonly pendingSaveByEntryId = new Map<string, Promise<void>>();
@@ -19,10 +17,10 @@ export class LateDraftGuard {
     }
   }
 
-  /** Skips `writeDraft` if `draft` arrives during an entry save that succeeds, or equals the saved draft. */
+  /** Waits for a pending entry save, then skips `writeDraft` if `draft` equals the saved draft. */
   async writeUnlessLate(draft: EntryDraft, writeDraft: () => Promise<void>): Promise<void> {
     const pendingSave = this.pendingSaveByEntryId.get(draft.id);
-    if (pendingSave && (await isFulfilled(pendingSave))) return;
+    if (pendingSave) await Promise.allSettled([pendingSave]);
 
     const savedDraft = this.savedDraftByEntryId.get(draft.id);
     if (!savedDraft || !areDraftsEqual(savedDraft, draft)) await writeDraft();

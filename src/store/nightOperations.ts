@@ -9,13 +9,17 @@ async function saveCalibrationIfNewer(tables: Tables, calibration: Calibration):
   if ((calibration.date ?? '') >= storedDate) await tables.calibration.saveRows([calibration]);
 }
 
+/** A session with sleep also takes over the entries of an earlier start that recorded none. */
 function linkEntriesOfDate(tables: Tables, session: SleepSession): Promise<void> {
-  const unlinkedEntries = tables.entries
+  const canRelink = (sessionId: string) =>
+    session.sleepMinutes > 0 && tables.sessions.getRow(sessionId)?.sleepMinutes === 0;
+  const entries = tables.entries
     .getRows()
-    .filter(({ date, sessionId }) => sessionId === null && date === session.date);
-  return tables.entries.saveRows(
-    unlinkedEntries.map((entry) => ({ ...entry, sessionId: session.id })),
-  );
+    .filter(
+      ({ date, sessionId }) =>
+        date === session.date && (sessionId === null || canRelink(sessionId)),
+    );
+  return tables.entries.saveRows(entries.map((entry) => ({ ...entry, sessionId: session.id })));
 }
 
 function isFromOtherInstallation(tables: Tables, night: NightResult): boolean {

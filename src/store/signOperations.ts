@@ -1,3 +1,4 @@
+import { addSignName, hasSignName } from '@/src/domain/entryDrafts';
 import type { DreamSign } from '@/src/domain/records';
 import { getSignKey, normalizeSignName } from '@/src/domain/signNames';
 import type { Tables } from '@/src/storage/database';
@@ -25,8 +26,28 @@ export async function findOrCreateSigns(
   return signs;
 }
 
-/** Removing the sign's row is the commit point. */
+/** Drafts hold signs by name, so saving one would otherwise recreate `oldName`. An empty `newName` removes it. */
+function replaceSignInDrafts({ drafts }: Tables, oldName: string, newName: string): Promise<void> {
+  const changedRows = drafts
+    .getRows()
+    .filter(({ draft }) => hasSignName(draft.signNames, oldName))
+    .map((row) => {
+      const otherNames = row.draft.signNames.filter(
+        (name) => getSignKey(name) !== getSignKey(oldName),
+      );
+      return { ...row, draft: { ...row.draft, signNames: addSignName(otherNames, newName) } };
+    });
+  return drafts.saveRows(changedRows);
+}
+
 export async function removeSign(tables: Tables, signId: string): Promise<void> {
+  const sign = tables.signs.getRow(signId);
+  await removeSignAndTags(tables, signId);
+  if (sign) await replaceSignInDrafts(tables, sign.name, '');
+}
+
+/** Removing the sign's row is the commit point. */
+async function removeSignAndTags(tables: Tables, signId: string): Promise<void> {
   await tables.signs.removeByIds([signId]);
   await tables.entryTags.removeWhere((tag) => tag.signId === signId);
 }
@@ -38,7 +59,7 @@ function copyTags({ entryTags }: Tables, sourceId: string, targetId: string): Pr
 
 async function mergeSign(tables: Tables, sourceId: string, targetId: string): Promise<void> {
   await copyTags(tables, sourceId, targetId);
-  await removeSign(tables, sourceId);
+  await removeSignAndTags(tables, sourceId);
 }
 
 export async function renameOrMergeSign(
@@ -47,7 +68,8 @@ export async function renameOrMergeSign(
   name: string,
 ): Promise<void> {
   const { entryTags, signs } = tables;
-  if (!signs.hasRow(signId)) return;
+  const oldName = signs.getRow(signId)?.name;
+  if (oldName === undefined) return;
   const key = getSignKey(name);
   const target = signs
     .getRows()
@@ -64,6 +86,7 @@ export async function renameOrMergeSign(
     await signs.saveRows([{ id: signId, name: target.name }]);
     await mergeSign(tables, signId, target.id);
   }
+  await replaceSignInDrafts(tables, oldName, target?.name ?? name);
 }
 
 /** Duplicates remain after an interrupted merge, or a save while the signs were unreadable. */

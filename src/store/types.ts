@@ -17,7 +17,7 @@ import type { Services } from '@/src/services/types';
 
 /** An immutable snapshot of the stored data. A field keeps its identity until its contents change. */
 export interface AppState {
-  loadStatus: 'loading' | 'ready' | 'newerFormat' | 'failed';
+  loadStatus: 'loading' | 'ready' | 'newerFormat' | 'failed' | 'eraseFailed';
   /**
    * Until this is `ready`, the collections may be partial. They already hold the newest session,
    * the newest entry, and all sessions, entries, training and no-recall dates of the last 14 days.
