@@ -1,4 +1,4 @@
-import { BEDTIME_AT } from '@/dev/host/defaults';
+import { BEDTIME_AT, DEFAULT_PLAN } from '@/dev/host/defaults';
 import { startNight, TestWatch } from '@/dev/host/testWatch';
 import { HOUR_MS, MINUTE_MS } from '@/src/domain/time';
 
@@ -198,6 +198,25 @@ describe('Wake Back to Bed', () => {
     watch.pressButton('Start');
 
     expect(watch.finishNight(240).session.wbtbInterval).not.toBeNull();
+  });
+
+  test.each([
+    ['a relaunch', (watch) => watch.relaunchProgram()],
+    [
+      'a resent plan',
+      (watch) =>
+        watch.receiveMessage({
+          type: 'plan',
+          plan: { ...DEFAULT_PLAN, ...WBTB_PLAN, id: 'plan-2', sequence: 2 },
+        }),
+    ],
+  ])('a skip survives %s', (_, interruptBedtime) => {
+    const watch = new TestWatch({ plan: WBTB_PLAN });
+    watch.pressButton('Skip Wake Back to Bed');
+
+    interruptBedtime(watch);
+
+    expect(watch.getScreenText()).toContain('Wake Back to Bed off tonight');
   });
 
   test('a skip can be undone', () => {

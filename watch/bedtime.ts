@@ -41,7 +41,6 @@ export interface Bedtime {
   isStarting(): boolean;
   /** True during the buzz of a Start that timed out, which needs its workout session. */
   isTimeoutBuzzPlaying(device: DeviceState): boolean;
-  isWbtbSkipped(plan: SessionPlan, device: DeviceState): boolean;
   handlePress(buttonId: ButtonId, randomId: string, device: DeviceState): void;
   /** Returns the night that Start began, once both sensors have delivered data. */
   handleTick(readings: SensorReadings, device: DeviceState): NightSession | null;
@@ -61,18 +60,12 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
   let pendingStart: PendingStart | null = null;
   let startFailure: StartFailure | null = null;
   let timeoutBuzzEndMs = -Infinity;
-  let wbtbSkip: { planId: string; expiresAt: number } | null = null;
-
-  function isWbtbSkipped(plan: SessionPlan, device: DeviceState): boolean {
-    return wbtbSkip?.planId === plan.id && device.wallMs < wbtbSkip.expiresAt;
-  }
 
   function resetState(): void {
     practice.stopPractice();
     pendingPress = null;
     pendingStart = null;
     startFailure = null;
-    wbtbSkip = null;
   }
 
   function abortStart(failure: StartFailure | null): void {
@@ -82,18 +75,15 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
     if (failure) playFailureBuzz(emit);
   }
 
-  function beginStart(
-    { plan, calibration }: Profile,
-    sessionId: string,
-    device: DeviceState,
-  ): void {
+  function beginStart(profile: Profile, sessionId: string, device: DeviceState): void {
+    const { plan, calibration } = profile;
     startFailure = findStartFailure(plan, device);
     if (startFailure) return;
 
     practice.stopPractice();
     const header = {
       sessionId,
-      plan: isWbtbSkipped(plan, device) ? { ...plan, wbtbEnabled: false } : plan,
+      plan: isWbtbSkipped(profile, device) ? { ...plan, wbtbEnabled: false } : plan,
       startAt: Math.round(device.wallMs),
       timeZone: device.timeZone,
       calibration,
@@ -149,7 +139,6 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
     getStartFailure: () => startFailure,
     isStarting: () => pendingStart !== null,
     isTimeoutBuzzPlaying: (device) => device.monotonicMs < timeoutBuzzEndMs,
-    isWbtbSkipped,
     resetState,
     handlePress(buttonId, randomId, device) {
       switch (buttonId) {
@@ -165,13 +154,11 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
         case 'endRehearsal':
           practice.stopPractice();
           break;
-        case 'skipWbtb': {
-          const planId = store.getActiveProfile()?.plan.id;
-          if (planId) wbtbSkip = { planId, expiresAt: device.wallMs + WBTB_SKIP_TIMEOUT_MS };
+        case 'skipWbtb':
+          store.saveWbtbSkip(device.wallMs + WBTB_SKIP_TIMEOUT_MS);
           break;
-        }
         case 'restoreWbtb':
-          wbtbSkip = null;
+          store.saveWbtbSkip(null);
           break;
         case 'dismissSummary':
           store.dismissEndedSession();
@@ -189,6 +176,10 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
       if (pendingStart) abortStart('sensorFailure');
     },
   };
+}
+
+export function isWbtbSkipped({ wbtbSkipExpiresAt }: Profile, device: DeviceState): boolean {
+  return wbtbSkipExpiresAt !== null && device.wallMs < wbtbSkipExpiresAt;
 }
 
 /** Motion access can stay undetermined, because the raw accelerometer needs no grant. */

@@ -1,22 +1,15 @@
 import { encodeEpochs } from '@/src/domain/epochColumns';
-import type { Epoch, NightResult, Stage } from '@/src/domain/nightRecords';
+import type { Epoch, NightResult, SleepSession, Stage } from '@/src/domain/nightRecords';
 import type { Strength } from '@/src/domain/rhythms';
 import { EPOCH_MS } from '@/src/domain/time';
 import type { NewPlan } from '@/src/store/planOperations';
-import {
-  areCuesDisabled,
-  closeResponseWindow,
-  countAwakenings,
-  type Cue,
-  evaluateCue,
-  getCueGapMin,
-  isCueDue,
-} from '@/watch/night/cueGate';
+import { closeResponseWindow, type Cue, evaluateCue, isCueDue } from '@/watch/night/cueGate';
+import { buildCueEvents, computeSessionTotals } from '@/watch/night/nightResult';
 
 import { generateNightOutline, type NightOptions, type NightTimes } from './nightOutline';
 import type { Random } from './random';
 import { createSampleId } from './sampleIds';
-import { createEpochGenerator, EPOCHS_PER_MINUTE, generateStages } from './sleepSignals';
+import { createEpochGenerator, generateStages } from './sleepSignals';
 
 export interface SampleNight extends Pick<NightResult, 'session' | 'epochs' | 'cues'> {
   plan: NewPlan;
@@ -78,42 +71,18 @@ function simulateSleep(
   return { epochs, cues };
 }
 
-function countMinutes(epochs: readonly Epoch[], stages: readonly (Stage | null)[]): number {
-  return epochs.filter(({ stage }) => stages.includes(stage)).length / EPOCHS_PER_MINUTE;
-}
-
 export function generateNight(random: Random, options: NightOptions): SampleNight {
   const { plan, times } = generateNightOutline(random, options);
   const { epochs, cues } = simulateSleep(random, options, times);
-  const { rhythm, strength } = plan;
-  const sessionId = createSampleId('night', options.date);
-
-  return {
-    plan,
-    session: {
-      ...times,
-      id: sessionId,
-      planId: plan.id,
-      date: options.date,
-      status: 'synced',
-      latencyMin: epochs.findIndex(({ stage }) => stage === 'light') / EPOCHS_PER_MINUTE,
-      remMinutes: countMinutes(epochs, ['rem']),
-      sleepMinutes: countMinutes(epochs, ['light', 'deep', 'rem']),
-      rhythm,
-      strength,
-      cueCount: cues.length,
-      awakenings: countAwakenings(cues),
-      cuesDisabled: areCuesDisabled(cues),
-    },
-    epochs: encodeEpochs(epochs),
-    cues: cues.map(({ epochIndex, outcome }, index) => ({
-      id: `${sessionId}-${index + 1}`,
-      sessionId,
-      at: times.startAt + epochIndex * EPOCH_MS,
-      rhythm,
-      strength,
-      outcome: outcome ?? 'noWake',
-      nextGapMin: getCueGapMin(cues.slice(0, index + 1)),
-    })),
+  const session: SleepSession = {
+    ...times,
+    ...computeSessionTotals(epochs, cues),
+    id: createSampleId('night', options.date),
+    planId: plan.id,
+    date: options.date,
+    status: 'synced',
+    rhythm: plan.rhythm,
+    strength: plan.strength,
   };
+  return { plan, session, epochs: encodeEpochs(epochs), cues: buildCueEvents(session, cues) };
 }

@@ -3,7 +3,7 @@ import { EPOCH_MS, MINUTE_MS } from '@/src/domain/time';
 
 import type { Random } from './random';
 
-export const EPOCHS_PER_MINUTE = MINUTE_MS / EPOCH_MS;
+const EPOCHS_PER_MINUTE = MINUTE_MS / EPOCH_MS;
 
 const STAGE_SIGNALS: Record<
   Stage,

@@ -1,10 +1,16 @@
 import { encodeEpochs } from '@/src/domain/epochColumns';
-import type { CueEvent, EndReason, Epoch, NightResult } from '@/src/domain/nightRecords';
+import type {
+  CueEvent,
+  EndReason,
+  Epoch,
+  NightResult,
+  SleepSession,
+} from '@/src/domain/nightRecords';
 import { getNightDate } from '@/src/domain/nightSchedule';
 import { EPOCH_MS, MINUTE_MS } from '@/src/domain/time';
 import { updateCalibration } from '@/watch/staging/calibration';
 
-import { areCuesDisabled, countAwakenings, getCueGapMin } from './cueGate';
+import { areCuesDisabled, countAwakenings, type Cue, getCueGapMin } from './cueGate';
 import { findAwakePeriod, type NightState } from './nightState';
 
 const SLEEP_ONSET_EPOCH_COUNT = 3;
@@ -22,13 +28,24 @@ function computeLatencyMin(epochs: readonly Epoch[]): number | null {
   return onsetIndex === -1 ? null : onsetIndex * EPOCH_MINUTES;
 }
 
-function buildCueEvents({ header, cues }: NightState): CueEvent[] {
+export function computeSessionTotals(epochs: readonly Epoch[], cues: readonly Cue[]) {
+  return {
+    latencyMin: computeLatencyMin(epochs),
+    remMinutes: epochs.filter(({ stage }) => stage === 'rem').length * EPOCH_MINUTES,
+    sleepMinutes: epochs.filter(isAsleep).length * EPOCH_MINUTES,
+    cueCount: cues.length,
+    awakenings: countAwakenings(cues),
+    cuesDisabled: areCuesDisabled(cues),
+  };
+}
+
+export function buildCueEvents(session: SleepSession, cues: readonly Cue[]): CueEvent[] {
   return cues.map((cue, index) => ({
-    id: `${header.sessionId}-${index + 1}`,
-    sessionId: header.sessionId,
-    at: header.startAt + cue.epochIndex * EPOCH_MS,
-    rhythm: header.plan.rhythm,
-    strength: header.plan.strength,
+    id: `${session.id}-${index + 1}`,
+    sessionId: session.id,
+    at: session.startAt + cue.epochIndex * EPOCH_MS,
+    rhythm: session.rhythm,
+    strength: session.strength,
     outcome: cue.outcome ?? 'noWake',
     nextGapMin: getCueGapMin(cues.slice(0, index + 1)),
   }));
@@ -44,33 +61,29 @@ export function buildNightResult(
   const date = getNightDate(startAt, timeZone);
   const wbtbPeriod = findAwakePeriod(state, 'wbtb');
 
+  const session: SleepSession = {
+    id: header.sessionId,
+    planId: plan.id,
+    date,
+    timeZone,
+    startAt,
+    endAt,
+    wakeAt: schedule.wakeAt,
+    cueWindowStart: schedule.cueWindowStart,
+    status: 'ended',
+    endReason,
+    rhythm: plan.rhythm,
+    strength: plan.strength,
+    wbtbInterval: wbtbPeriod
+      ? { startAt: wbtbPeriod.startAt, endAt: wbtbPeriod.endAt ?? endAt }
+      : null,
+    ...computeSessionTotals(epochs, cues),
+  };
   return {
     installationId: plan.installationId,
-    session: {
-      id: header.sessionId,
-      planId: plan.id,
-      date,
-      timeZone,
-      startAt,
-      endAt,
-      wakeAt: schedule.wakeAt,
-      cueWindowStart: schedule.cueWindowStart,
-      status: 'ended',
-      endReason,
-      latencyMin: computeLatencyMin(epochs),
-      remMinutes: epochs.filter(({ stage }) => stage === 'rem').length * EPOCH_MINUTES,
-      sleepMinutes: epochs.filter(isAsleep).length * EPOCH_MINUTES,
-      rhythm: plan.rhythm,
-      strength: plan.strength,
-      cueCount: cues.length,
-      awakenings: countAwakenings(cues),
-      cuesDisabled: areCuesDisabled(cues),
-      wbtbInterval: wbtbPeriod
-        ? { startAt: wbtbPeriod.startAt, endAt: wbtbPeriod.endAt ?? endAt }
-        : null,
-    },
+    session,
     epochs: encodeEpochs(epochs),
-    cues: buildCueEvents(state),
+    cues: buildCueEvents(session, cues),
     calibration: updateCalibration(header.calibration, epochs, date),
   };
 }

@@ -98,18 +98,31 @@ describe('unreadable files', () => {
     expect(watch.getSavedResults()[0].epochs.stages).toBe('l-ll');
   });
 
-  test.each(['night-x.jsonl', 'result-x.json'])('%s is left untouched until an erase', (name) => {
+  test('an unreadable state file is copied before a new plan replaces it', () => {
     const watch = new TestWatch();
-    watch.host.files[name] = 'not JSON';
+    watch.host.files['state.json'] = 'not JSON';
     watch.relaunchProgram();
-    watch.pressButton('Start');
-    watch.finishNight(1);
-    expect(watch.host.files[name]).toBe('not JSON');
 
-    watch.receiveMessage({ type: 'erase', installationId: DEFAULT_PLAN.installationId });
+    watch.receiveMessage({ type: 'plan', plan: DEFAULT_PLAN });
 
-    expect(watch.host.files[name]).toBeUndefined();
+    expect(watch.host.files['state.json.unreadable']).toBe('not JSON');
   });
+
+  test.each(['night-x.jsonl', 'result-x.json', 'state.json.unreadable'])(
+    '%s is left untouched until an erase',
+    (name) => {
+      const watch = new TestWatch();
+      watch.host.files[name] = 'not JSON';
+      watch.relaunchProgram();
+      watch.pressButton('Start');
+      watch.finishNight(1);
+      expect(watch.host.files[name]).toBe('not JSON');
+
+      watch.receiveMessage({ type: 'erase', installationId: DEFAULT_PLAN.installationId });
+
+      expect(watch.host.files[name]).toBeUndefined();
+    },
+  );
 });
 
 describe('failed writes', () => {

@@ -7,6 +7,7 @@ import {
   sleepSessionSchema,
 } from '@/src/domain/nightRecords';
 import { idSchema, sessionPlanSchema } from '@/src/domain/records';
+import { timestampSchema } from '@/src/domain/time';
 import { decodeNightLog, type NightLog } from '@/watch/night/nightLog';
 
 import { parseJson } from './parseJson';
@@ -21,6 +22,8 @@ const profileSchema = z.object({
   calibration: calibrationSchema,
   /** Battery percent per hour on recent nights. */
   drainRates: z.array(z.number().positive()),
+  /** "Skip Wake Back to Bed" applies to a Start before this instant. */
+  wbtbSkipExpiresAt: timestampSchema.nullable(),
   /** The session that W3 shows, until it is dismissed. */
   endedSession: sleepSessionSchema.nullable(),
 });
@@ -39,6 +42,8 @@ export interface SavedFiles {
   /** Oldest first. */
   results: NightResult[];
   unreadableNames: string[];
+  /** The contents of `STATE_FILE_NAME`, if it exists and could not be decoded. */
+  unreadableStateText: string | null;
 }
 
 export function getLogFileName(sessionId: string): string {
@@ -71,5 +76,6 @@ export function decodeSavedFiles(files: Record<string, string>): SavedFiles {
     logs: logs.sort((first, second) => first.header.startAt - second.header.startAt),
     results: results.sort((first, second) => first.session.startAt - second.session.startAt),
     unreadableNames,
+    unreadableStateText: unreadableNames.includes(STATE_FILE_NAME) ? files[STATE_FILE_NAME] : null,
   };
 }

@@ -27,15 +27,25 @@ export interface WatchStore {
   saveResult(result: NightResult, drainRate: number | null): void;
   deleteResult(sessionId: string): void;
   dismissEndedSession(): void;
+  /** Null cancels the skip. The end of a night also does. */
+  saveWbtbSkip(expiresAt: number | null): void;
   /** `runningSessionId` names that installation's running night, if it has one. */
   eraseInstallation(installationId: string, runningSessionId: string | null): void;
 }
 
 export function createWatchStore(saved: SavedFiles, writer: FileWriter): WatchStore {
   const { state, unreadableNames } = saved;
+  let { unreadableStateText } = saved;
   const resultsBySessionId = new Map(saved.results.map((result) => [result.session.id, result]));
 
   function saveState(): void {
+    if (unreadableStateText !== null) {
+      // The copy shares the state file's prefix, so later launches list it as unreadable too.
+      const copyName = `${STATE_FILE_NAME}.unreadable`;
+      writer.replaceFile(copyName, unreadableStateText);
+      unreadableNames.push(copyName);
+      unreadableStateText = null;
+    }
     writer.replaceFile(STATE_FILE_NAME, JSON.stringify(state));
   }
 
@@ -66,6 +76,7 @@ export function createWatchStore(saved: SavedFiles, writer: FileWriter): WatchSt
         plan,
         calibration: previous?.calibration ?? POPULATION_CALIBRATION,
         drainRates: previous?.drainRates ?? [],
+        wbtbSkipExpiresAt: previous?.wbtbSkipExpiresAt ?? null,
         endedSession: null,
       });
       saveState();
@@ -85,12 +96,17 @@ export function createWatchStore(saved: SavedFiles, writer: FileWriter): WatchSt
       if (profile) {
         profile.calibration = result.calibration;
         profile.endedSession = session;
+        profile.wbtbSkipExpiresAt = null;
         profile.drainRates = profile.drainRates
           .concat(drainRate ?? [])
           .slice(-MAX_DRAIN_RATE_COUNT);
         saveState();
       }
       writer.deleteFile(getLogFileName(session.id));
+    },
+    saveWbtbSkip(expiresAt) {
+      for (const profile of state.profiles) profile.wbtbSkipExpiresAt = expiresAt;
+      saveState();
     },
     dismissEndedSession() {
       for (const profile of state.profiles) profile.endedSession = null;

@@ -7,7 +7,7 @@ import {
 } from '@/src/domain/nightSchedule';
 import type { SessionPlan } from '@/src/domain/records';
 import { formatRhythm, formatStrength } from '@/src/domain/rhythms';
-import type { Bedtime, StartFailure } from '@/watch/bedtime';
+import { type Bedtime, isWbtbSkipped, type StartFailure } from '@/watch/bedtime';
 import type { DeviceState, ScreenLine } from '@/watch/hostProtocol';
 import { getBatteryPct, isBatteryGuardReached, predictBatteryGuardAt } from '@/watch/night/battery';
 import { isPermissionDenied } from '@/watch/permissions';
@@ -134,7 +134,7 @@ export const STARTING_SCREEN: Screen = {
 export function buildStartScreen(profile: Profile, bedtime: Bedtime, device: DeviceState): Screen {
   const { plan } = profile;
   const schedule = resolveNightSchedule(plan, device.wallMs, device.timeZone);
-  const isWbtbSkipped = bedtime.isWbtbSkipped(plan, device);
+  const isSkipped = isWbtbSkipped(profile, device);
   const failure = bedtime.getStartFailure();
   const wakeTime = formatClockTime(schedule.wakeAt, device);
 
@@ -144,7 +144,7 @@ export function buildStartScreen(profile: Profile, bedtime: Bedtime, device: Dev
     createButton('rehearse'),
   ];
   if (schedule.isWakeTimeValid && schedule.wbtbAt !== null) {
-    buttons.push(createButton(isWbtbSkipped ? 'restoreWbtb' : 'skipWbtb'));
+    buttons.push(createButton(isSkipped ? 'restoreWbtb' : 'skipWbtb'));
   }
 
   return {
@@ -159,7 +159,7 @@ export function buildStartScreen(profile: Profile, bedtime: Bedtime, device: Dev
         style: 'body',
         text: plan.wakeAlarmEnabled ? `Alarm at ${wakeTime}` : `Until ${wakeTime}, no alarm`,
       },
-      ...buildWbtbLines(plan, schedule, isWbtbSkipped, device),
+      ...buildWbtbLines(plan, schedule, isSkipped, device),
       {
         style: 'caption',
         text: `${formatRhythm(plan.rhythm)}, ${formatStrength(plan.strength)}${plan.soundsOn ? ', with sound' : ''}`,
