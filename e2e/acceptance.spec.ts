@@ -164,6 +164,8 @@ test('acceptance 9: a night spent offline and out of range syncs afterwards', as
   await app.toggleControl('Watch in range');
 
   await expect(app.watch).toContainText('Report sent to your iPhone');
+  // The browser requests its favicon again on each navigation.
+  await context.setOffline(false);
   await app.openLastReport();
   await app.expectText('Synced');
 });

@@ -118,6 +118,17 @@ for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId });
 
+    test('five saves leave the date unchanged', async ({ app }) => {
+      await app.addDream({ title: 'Save 0', date: '2027-01-05' });
+
+      for (let saveCount = 1; saveCount <= 5; saveCount++) {
+        await app.pressButton(/^Save \d/);
+        await app.saveDream({ title: `Save ${saveCount}` });
+      }
+
+      await expect(getButton(app.phone, 'Save 5 Tue, Jan 5')).toBeVisible();
+    });
+
     for (const time of ['00:30', '23:30']) {
       test(`a dream written at ${time} gets the local date`, async ({ driver }) => {
         await driver.launchApp(`2027-01-11T${time}`);

@@ -65,6 +65,15 @@ test('a round left early is saved', async ({ app }) => {
   await expect(app.phone.getByRole('img', { name: /^Monday.*practised/ })).toBeVisible();
 });
 
+test('training offers the rhythm of the plan when it differs from the default', async ({ app }) => {
+  await app.sendPlan({ rhythm: 'Tide' });
+  await app.pressButton('Train now');
+
+  await app.pressButton('Practise B · Tide');
+
+  await expect(app.phone.getByRole('radio', { name: /Tide/ })).toBeChecked();
+});
+
 test('choosing a rhythm previews one haptic per beat', async ({ app }) => {
   const vibrations = await app.page.evaluateHandle(() => {
     const patterns = [];

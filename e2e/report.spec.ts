@@ -59,6 +59,20 @@ test('a dream written from a report and its night each show the other', async ({
   await expect(getButton(app.phone, 'Write dream')).toBeVisible();
 });
 
+test('"Write dream" returns to the open editor of an unsaved dream', async ({ app }) => {
+  await openReportOfTypicalNight(app);
+  await app.pressButton('Write dream');
+  await app.getField('What happened?').fill('A lighthouse');
+  await app.page.goto('/');
+  await app.pressButton(/^A lighthouse/);
+  await app.openLastReport();
+
+  await app.pressButton('Write dream');
+  await app.saveDream({ body: 'A lighthouse in a field' });
+
+  await expect(getButton(app.phone, 'Train now')).toBeVisible();
+});
+
 test('deleting a night keeps its dreams', async ({ app }) => {
   await openReportOfTypicalNight(app);
   await app.pressButton('Write dream');

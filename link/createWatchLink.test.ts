@@ -28,7 +28,7 @@ describe('status', () => {
       state: 'ready',
       missingReason: null,
       planDelivery: 'onWatch',
-      lastHeardAt: BEDTIME_AT,
+      lastMessageAt: BEDTIME_AT,
       isErasePending: false,
     });
   });

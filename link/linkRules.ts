@@ -25,7 +25,7 @@ export function queueErase(state: LinkState, installationId: string): LinkState 
     ...state,
     delivery: null,
     hasSentPlan: false,
-    lastHeardAt: null,
+    lastMessageAt: null,
     pendingEraseIds: [...pendingEraseIds],
   };
 }
@@ -35,8 +35,8 @@ export function applyWatchMessage(
   message: WatchMessage,
   receivedAt: number,
 ): LinkState {
-  const lastHeardAt = Math.max(previousState.lastHeardAt ?? receivedAt, receivedAt);
-  const state = { ...previousState, lastHeardAt };
+  const lastMessageAt = Math.max(previousState.lastMessageAt ?? receivedAt, receivedAt);
+  const state = { ...previousState, lastMessageAt };
   if (message.type === 'eraseAck') {
     state.pendingEraseIds = state.pendingEraseIds.filter((id) => id !== message.installationId);
   }
@@ -95,7 +95,7 @@ export function deriveStatus(
     state: missingReason ? 'missing' : connectedState,
     missingReason,
     planDelivery: getPlanDelivery(state),
-    lastHeardAt: state.lastHeardAt === null ? null : Math.min(state.lastHeardAt, now),
+    lastMessageAt: state.lastMessageAt === null ? null : Math.min(state.lastMessageAt, now),
     isErasePending: state.pendingEraseIds.length > 0,
   };
 }

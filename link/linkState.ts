@@ -17,7 +17,7 @@ const linkStateSchema = z.object({
   hasSentPlan: z.boolean(),
   pendingEraseIds: z.array(idSchema),
   isPermissionMissing: z.boolean(),
-  lastHeardAt: timestampSchema.nullable(),
+  lastMessageAt: timestampSchema.nullable(),
 });
 export type LinkState = z.infer<typeof linkStateSchema>;
 
@@ -26,7 +26,7 @@ const EMPTY_STATE: LinkState = {
   hasSentPlan: false,
   pendingEraseIds: [],
   isPermissionMissing: false,
-  lastHeardAt: null,
+  lastMessageAt: null,
 };
 
 export interface LinkStateStore {
@@ -37,7 +37,8 @@ export interface LinkStateStore {
 
 function decodeState(text: string | null): LinkState {
   if (text === null) return EMPTY_STATE;
-  // The app sends its plan again at each launch, so an unreadable value loses nothing.
+  // An unreadable value is recovered from the watch's reply to the next plan, which lists the
+  // installations that it still holds.
   return parseJson(text, linkStateSchema) ?? { ...EMPTY_STATE, hasSentPlan: true };
 }
 

@@ -19,7 +19,7 @@ import { BeatPattern } from './BeatPattern';
 
 interface CuePickerProps {
   cue: CueSettings;
-  onChange(changes: Partial<CueSettings>): void;
+  onChange(changes: Partial<CueSettings>): unknown;
 }
 
 /** Rhythm, strength and sound. Each choice is previewed as it is made. */
@@ -27,8 +27,8 @@ export function CuePicker({ cue, onChange }: CuePickerProps) {
   const { playRhythm, activeBeatIndex } = useRhythmPlayer();
 
   function handleChange(changes: Partial<CueSettings>) {
-    onChange(changes);
     playRhythm({ ...cue, ...changes });
+    return onChange(changes);
   }
 
   return (

@@ -12,7 +12,7 @@ import { CARD_GAP } from '@/src/theme/metrics';
 const STEP_BUTTONS: Record<NextStep, { label: string; icon: IconName; href: Href }> = {
   plan: { label: 'Plan tonight', icon: 'moon-outline', href: '/plan' },
   train: { label: 'Train now', icon: 'pulse', href: '/training' },
-  catchDream: { label: 'Catch a dream', icon: 'create-outline', href: '/dream/new' },
+  createEntry: { label: 'Catch a dream', icon: 'create-outline', href: '/dream/new' },
   rehearse: { label: 'Rehearse your intention', icon: 'flame-outline', href: '/intention' },
 };
 
@@ -35,8 +35,8 @@ export function HomeActions({ isWatchSupported, isWatchPaired }: HomeActionsProp
     chooseNextStep(now, { isMorningRecorded, planCreatedAt, isWatchPaired }),
   );
   const availableSteps: NextStep[] = isWatchSupported
-    ? ['plan', 'train', 'catchDream']
-    : ['train', 'catchDream'];
+    ? ['plan', 'train', 'createEntry']
+    : ['train', 'createEntry'];
 
   return (
     <>
@@ -50,7 +50,7 @@ export function HomeActions({ isWatchSupported, isWatchPaired }: HomeActionsProp
             </View>
           ))}
       </View>
-      {nextStep === 'catchDream' && !isMorningRecorded && (
+      {nextStep === 'createEntry' && !isMorningRecorded && (
         <Button
           label="No dream remembered"
           variant="quiet"

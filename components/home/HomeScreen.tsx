@@ -19,6 +19,7 @@ export function HomeScreen() {
   const greeting = useClockValue(getGreeting);
   const status = useWatchStatus();
   const isWatchSupported = status?.missingReason !== 'unsupported';
+  const isWatchPaired = isWatchSupported && status?.missingReason !== 'unpaired';
   const lastNightDate = useAppState((state) => state.sessions.at(0)?.date);
   const isReportFirst = useClockValue((now) => isReportCurrent(now, lastNightDate));
 
@@ -38,12 +39,9 @@ export function HomeScreen() {
 
   return (
     <Screen header={header}>
-      <HomeNotices isErasePending={status?.isErasePending ?? false} />
+      <HomeNotices isErasePending={isWatchPaired && status?.isErasePending === true} />
       {isReportFirst ? <LastReportSection /> : <TonightCard status={status} />}
-      <HomeActions
-        isWatchSupported={isWatchSupported}
-        isWatchPaired={isWatchSupported && status?.missingReason !== 'unpaired'}
-      />
+      <HomeActions isWatchSupported={isWatchSupported} isWatchPaired={isWatchPaired} />
       <DraftCards />
       <WeekSection />
       {isReportFirst ? <TonightCard status={status} /> : isWatchSupported && <LastReportSection />}

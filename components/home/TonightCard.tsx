@@ -80,7 +80,7 @@ function PlanSummary({ plan }: { plan: SessionPlan }) {
   );
 }
 
-function DeliveryLine({ status: { planDelivery, lastHeardAt } }: { status: WatchStatus }) {
+function DeliveryLine({ status: { planDelivery, lastMessageAt } }: { status: WatchStatus }) {
   const { formatTime, formatDate } = useDateFormatters();
   const today = useToday();
 
@@ -88,9 +88,9 @@ function DeliveryLine({ status: { planDelivery, lastHeardAt } }: { status: Watch
   if (planDelivery !== 'none') {
     parts.push(planDelivery === 'onWatch' ? 'Plan is on your watch' : 'Plan is waiting to send');
   }
-  if (lastHeardAt !== null) {
-    const date = toCalendarDate(lastHeardAt);
-    const time = formatTime(lastHeardAt, getLocalTimeZone(lastHeardAt));
+  if (lastMessageAt !== null) {
+    const date = toCalendarDate(lastMessageAt);
+    const time = formatTime(lastMessageAt, getLocalTimeZone(lastMessageAt));
     parts.push(`Last heard ${date === today ? time : `${formatDate(date, 'short')}, ${time}`}`);
   }
 

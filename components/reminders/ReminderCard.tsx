@@ -27,10 +27,10 @@ export function ReminderCard({ reminder, onEdit }: { reminder: Reminder; onEdit(
     .filter((weekday) => reminder.weekdays.includes(weekday))
     .map((weekday) => formatWeekday(weekday, 'weekdayShort'));
 
-  function handleToggle(enabled: boolean) {
+  async function handleToggle(enabled: boolean) {
     const error = findSlotLimitError({ ...reminder, enabled }, reminders);
     setSlotLimitError(error);
-    if (!error) void trackWrite(saveReminder({ ...reminder, enabled }));
+    if (!error) await trackWrite(saveReminder({ ...reminder, enabled }));
   }
 
   return (

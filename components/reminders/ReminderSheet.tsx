@@ -18,7 +18,7 @@ export function ReminderSheet({ reminder, onClose }: { reminder: Reminder; onClo
   const reminders = useAppState((state) => state.reminders);
   const { saveReminder, deleteReminder } = useAppActions();
   const { TimePicker } = useServices();
-  const { trackWrite } = useWrite();
+  const { trackWrite, isPending } = useWrite();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createReminderFormSchema(reminders)),
@@ -41,6 +41,7 @@ export function ReminderSheet({ reminder, onClose }: { reminder: Reminder; onClo
         title={isSaved ? 'Edit reminder' : 'New reminder'}
         isDirty={isDirty}
         saveLabel="Save reminder"
+        isSaving={isPending}
         onSave={handleSave}
         onClose={onClose}
         deletion={

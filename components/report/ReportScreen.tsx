@@ -16,7 +16,7 @@ import { LoadingState } from '@/components/ui/StateMessage';
 import type { SleepSession } from '@/src/domain/nightRecords';
 import { describeCues, getNightHeadline } from '@/src/domain/nightSummary';
 import { formatDuration, MISSING_VALUE } from '@/src/domain/quantities';
-import { useAppActions } from '@/src/hooks/useAppStore';
+import { useAppActions, useAppState } from '@/src/hooks/useAppStore';
 import { useToday } from '@/src/hooks/useClock';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
 import { useSessionData } from '@/src/hooks/useSessionData';
@@ -42,6 +42,15 @@ export function ReportScreen({ session, fromEntryId }: ReportScreenProps) {
   const result = useSessionData(loadNightDetail, session.id);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const detail = result.status === 'ready' ? result.data : null;
+  const isFromUnsavedEntry = useAppState(
+    (state) => fromEntryId !== undefined && !state.entries.some(({ id }) => id === fromEntryId),
+  );
+
+  function openEditor() {
+    // A second editor would resume the same draft, and the first could then overwrite its text.
+    if (isFromUnsavedEntry) navigateBack();
+    else router.navigate({ pathname: '/dream/new', params: { fromSessionId: session.id } });
+  }
 
   return (
     <Screen
@@ -57,15 +66,7 @@ export function ReportScreen({ session, fromEntryId }: ReportScreenProps) {
           }
         />
       }
-      footer={
-        <Button
-          label="Write dream"
-          icon="create-outline"
-          onPress={() =>
-            router.navigate({ pathname: '/dream/new', params: { fromSessionId: session.id } })
-          }
-        />
-      }
+      footer={<Button label="Write dream" icon="create-outline" onPress={openEditor} />}
     >
       <Column gap={4} style={styles.summary}>
         <AppText variant="overline" color="inkSecondary">

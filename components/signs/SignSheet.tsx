@@ -15,7 +15,7 @@ import { navigateBack } from '@/src/navigation/navigateBack';
 export function SignSheet({ sign, onClose }: { sign: DreamSign; onClose(): void }) {
   const signs = useAppState((state) => state.signs);
   const { renameSign, deleteSign } = useAppActions();
-  const { trackWrite } = useWrite();
+  const { trackWrite, isPending } = useWrite();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signFormSchema),
     defaultValues: { name: sign.name },
@@ -38,6 +38,7 @@ export function SignSheet({ sign, onClose }: { sign: DreamSign; onClose(): void 
       title="Edit dream sign"
       isDirty={typedName !== sign.name}
       saveLabel={mergeTarget ? 'Merge signs' : 'Save name'}
+      isSaving={isPending}
       onSave={handleSave}
       onClose={onClose}
       deletion={{

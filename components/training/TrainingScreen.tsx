@@ -6,9 +6,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { BackHeader } from '@/components/ui/Headers';
 import { NightCard } from '@/components/ui/NightCard';
+import { Notice } from '@/components/ui/Notice';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { formatRhythm } from '@/src/domain/rhythms';
 import {
   PLAY_INTERVAL_MAX_S,
   PLAY_INTERVAL_MIN_S,
@@ -21,6 +23,7 @@ import { RoundScreen } from './RoundScreen';
 
 export function TrainingScreen() {
   const settings = useAppState((state) => state.settings);
+  const planRhythm = useAppState((state) => state.plan?.rhythm);
   const { updateSettings } = useAppActions();
   const { trackWrite } = useWrite();
   const [roundNumber, setRoundNumber] = useState(0);
@@ -52,6 +55,18 @@ export function TrainingScreen() {
       >
         <CuePicker cue={settings} onChange={(changes) => trackWrite(updateSettings(changes))} />
       </Section>
+      {planRhythm && planRhythm !== settings.rhythm && (
+        <Notice
+          icon="watch-outline"
+          title="Your watch has another rhythm"
+          message="Practise the one it will play, or send a new plan with this one."
+          action={{
+            label: `Practise ${formatRhythm(planRhythm)}`,
+            onPress: () => trackWrite(updateSettings({ rhythm: planRhythm })),
+          }}
+        />
+      )}
+
       <RowGroup>
         <LinkRow
           icon="notifications-outline"

@@ -8,6 +8,7 @@ import { Sheet } from './Sheet';
 interface FormSheetProps {
   title: string;
   isDirty: boolean;
+  isSaving: boolean;
   saveLabel: string;
   onSave(): void;
   onClose(): void;
@@ -20,6 +21,7 @@ interface FormSheetProps {
 export function FormSheet({
   title,
   isDirty,
+  isSaving,
   saveLabel,
   onSave,
   onClose,
@@ -34,7 +36,7 @@ export function FormSheet({
       <Sheet
         title={title}
         onClose={isDirty ? () => setConfirmation('discard') : onClose}
-        footer={<Button label={saveLabel} onPress={onSave} />}
+        footer={<Button label={saveLabel} onPress={onSave} isDisabled={isSaving} />}
       >
         {children}
         {deletion && (

@@ -1,4 +1,11 @@
-import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Children,
+  Fragment,
+  type PropsWithChildren,
+  type ReactNode,
+  startTransition,
+  useOptimistic,
+} from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { useColors } from '@/src/theme/colorContext';
@@ -77,17 +84,28 @@ export function ControlRow({ children, ...textProps }: RowTextProps & { children
 interface ToggleProps {
   label: string;
   isOn: boolean;
-  onChange(isOn: boolean): void;
+  /** If this returns a promise, the switch holds its new position until that settles. */
+  onChange(isOn: boolean): unknown;
 }
 
 export function Toggle({ label, isOn, onChange }: ToggleProps) {
   const colors = useColors();
+  const [isShownOn, setIsShownOn] = useOptimistic(isOn);
+
+  function handleChange(isNowOn: boolean) {
+    const change = onChange(isNowOn);
+    startTransition(async () => {
+      setIsShownOn(isNowOn);
+      await change;
+    });
+  }
+
   return (
     <View>
       <Switch
         accessibilityLabel={label}
-        value={isOn}
-        onValueChange={onChange}
+        value={isShownOn}
+        onValueChange={handleChange}
         hitSlop={10}
         trackColor={{ false: colors.idle, true: colors.ember }}
         ios_backgroundColor={colors.idle}

@@ -13,6 +13,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsFocused } from '@/src/hooks/useScreenLifecycle';
 import { createThemedStyles } from '@/src/theme/colorContext';
 import { FADE_MS, PAGE_PADDING } from '@/src/theme/metrics';
 
@@ -28,8 +29,12 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A modal bottom sheet, open while it is mounted. */
-export function Sheet({ title, onClose, children, footer }: SheetProps) {
+/** A modal bottom sheet, open while it is mounted and no other screen covers its own. */
+export function Sheet(sheetProps: SheetProps) {
+  return useIsFocused() ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({ title, onClose, children, footer }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const setOpenSheetCount = useSetOpenSheetCount();

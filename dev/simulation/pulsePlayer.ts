@@ -7,15 +7,15 @@ import { SECOND_MS } from '@/src/domain/time';
 import type { Pulse, WatchEffect } from '@/watch/hostProtocol';
 
 const PULSE_MS = 110;
-const THUMP_FREQUENCY_HZ = 150;
-const THUMP_GAINS: Record<WatchHaptic, number> = {
+const TONE_FREQUENCY_HZ = 150;
+const TONE_GAINS: Record<WatchHaptic, number> = {
   click: 0.15,
   start: 0.3,
   directionUp: 0.35,
   notification: 0.45,
 };
 
-/** Plays the watch's haptics in real time, as a flash and a low thump, and plays its sounds. */
+/** Plays the watch's haptics in real time, as a flash and a low tone, and plays its sounds. */
 export class PulsePlayer {
   readonly state = createStore(() => ({ isPulsing: false }));
   private readonly timeouts = new Set<ReturnType<typeof setTimeout>>();
@@ -31,7 +31,7 @@ export class PulsePlayer {
     for (const { offsetMs, haptic } of pulses) {
       this.scheduleCallback(offsetMs, () => {
         this.state.setState({ isPulsing: true });
-        this.playThump(THUMP_GAINS[haptic]);
+        this.playTone(TONE_GAINS[haptic]);
       });
       this.scheduleCallback(offsetMs + PULSE_MS, () => this.state.setState({ isPulsing: false }));
     }
@@ -59,11 +59,11 @@ export class PulsePlayer {
     this.timeouts.add(timeout);
   }
 
-  private playThump(gain: number): void {
+  private playTone(gain: number): void {
     const context = (this.audioContext ??= new AudioContext());
     const endTime = context.currentTime + PULSE_MS / SECOND_MS;
     const oscillator = new OscillatorNode(context, {
-      frequency: THUMP_FREQUENCY_HZ,
+      frequency: TONE_FREQUENCY_HZ,
       type: 'triangle',
     });
     const envelope = new GainNode(context);

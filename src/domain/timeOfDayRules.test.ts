@@ -5,8 +5,8 @@ function getLocalInstant(time) {
 }
 
 test.each([
-  ['04:00', { isMorningRecorded: true }, 'catchDream'],
-  ['08:00', {}, 'catchDream'],
+  ['04:00', { isMorningRecorded: true }, 'createEntry'],
+  ['08:00', {}, 'createEntry'],
   ['08:00', { isMorningRecorded: true }, 'train'],
   ['15:00', {}, 'train'],
   ['22:00', {}, 'plan'],

@@ -30,7 +30,7 @@ export function isReportCurrent(now: number, nightDate: CalendarDate | undefined
   return nightDate === toCalendarDate(now) && new Date(now).getHours() < EVENING_START_HOUR;
 }
 
-export type NextStep = 'catchDream' | 'train' | 'plan' | 'rehearse';
+export type NextStep = 'createEntry' | 'train' | 'plan' | 'rehearse';
 
 export interface DayProgress {
   /** Today has an entry or is marked "No dream remembered". */
@@ -46,6 +46,6 @@ export function chooseNextStep(now: number, progress: DayProgress): NextStep {
       progress.planCreatedAt !== null && now - progress.planCreatedAt < RECENT_PLAN_MS;
     return hasRecentPlan || !progress.isWatchPaired ? 'rehearse' : 'plan';
   }
-  if (hour < MORNING_START_HOUR) return 'catchDream';
-  return hour < RECALL_END_HOUR && !progress.isMorningRecorded ? 'catchDream' : 'train';
+  if (hour < MORNING_START_HOUR) return 'createEntry';
+  return hour < RECALL_END_HOUR && !progress.isMorningRecorded ? 'createEntry' : 'train';
 }

@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 
 import { navigateBack } from '@/src/navigation/navigateBack';
 
+export { useIsFocused };
+
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();

@@ -12,7 +12,7 @@ const UNREADABLE_STATUS: WatchStatus = {
   state: 'missing',
   missingReason: null,
   planDelivery: 'none',
-  lastHeardAt: null,
+  lastMessageAt: null,
   isErasePending: false,
 };
 

@@ -14,7 +14,7 @@ export interface WatchStatus {
   /** Set only when `state` is `missing`. */
   missingReason: WatchMissingReason | null;
   planDelivery: 'none' | 'waiting' | 'onWatch';
-  lastHeardAt: number | null;
+  lastMessageAt: number | null;
   /** True until the watch has acknowledged an `erase`. */
   isErasePending: boolean;
 }
