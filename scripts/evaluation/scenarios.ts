@@ -39,9 +39,31 @@ function interruptRows(
   });
 }
 
-function getHourAfterInterruption(durationMs: number): Scenario['scoredRange'] {
-  const startMs = INTERRUPTION_START_MS + durationMs;
-  return { startIndex: startMs / EPOCH_MS, endIndex: (startMs + HOUR_MS) / EPOCH_MS };
+const addDropout: Scenario['changeInput'] = ({ rows }) => ({
+  rows: interruptRows(rows, DROPOUT_MS, () => ({ hrBpm: null, activityCount: null })),
+});
+
+const addWakeBackToBed: Scenario['changeInput'] = ({ rows }) => ({
+  rows: interruptRows(rows, OUT_OF_BED_MS, (row, rowIndex) => ({
+    ...offsetHeartRate(row, WALKING_OFFSET_BPM),
+    activityCount: isLastRowOfSpan(rowIndex) ? WALKING_ACTIVITY_COUNT : null,
+  })),
+  plan: {
+    wbtbEnabled: true,
+    wbtbTime: getTimeOfDay(BEDTIME_AT + INTERRUPTION_START_MS, DEFAULT_DEVICE.timeZone),
+  },
+});
+
+function createRecoveryScenarios(
+  name: string,
+  durationMs: number,
+  changeInput: Scenario['changeInput'],
+): Scenario[] {
+  return [1, 2].map((hour) => {
+    const endMs = INTERRUPTION_START_MS + durationMs + hour * HOUR_MS;
+    const scoredRange = { startIndex: (endMs - HOUR_MS) / EPOCH_MS, endIndex: endMs / EPOCH_MS };
+    return { label: `Hour ${hour} after ${name}`, changeInput, scoredRange };
+  });
 }
 
 export const SCENARIOS: Scenario[] = [
@@ -62,25 +84,6 @@ export const SCENARIOS: Scenario[] = [
     label: "The same night's calibration",
     changeInput: (night) => ({ calibration: measureOwnCalibration(night) }),
   },
-  {
-    label: 'The hour after a 20-minute dropout',
-    changeInput: ({ rows }) => ({
-      rows: interruptRows(rows, DROPOUT_MS, () => ({ hrBpm: null, activityCount: null })),
-    }),
-    scoredRange: getHourAfterInterruption(DROPOUT_MS),
-  },
-  {
-    label: 'The hour after Wake Back to Bed',
-    changeInput: ({ rows }) => ({
-      rows: interruptRows(rows, OUT_OF_BED_MS, (row, rowIndex) => ({
-        ...offsetHeartRate(row, WALKING_OFFSET_BPM),
-        activityCount: isLastRowOfSpan(rowIndex) ? WALKING_ACTIVITY_COUNT : null,
-      })),
-      plan: {
-        wbtbEnabled: true,
-        wbtbTime: getTimeOfDay(BEDTIME_AT + INTERRUPTION_START_MS, DEFAULT_DEVICE.timeZone),
-      },
-    }),
-    scoredRange: getHourAfterInterruption(WBTB_MS),
-  },
+  ...createRecoveryScenarios('a 20-minute dropout', DROPOUT_MS, addDropout),
+  ...createRecoveryScenarios('Wake Back to Bed', WBTB_MS, addWakeBackToBed),
 ];

@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { parseRecording } from '@/dev/recordings/parseRecording';
 import type { LabeledRecording, Recording } from '@/dev/recordings/recording';
+import { splitIntoEpochs } from '@/dev/recordings/splitIntoEpochs';
+import { isGap } from '@/watch/sensing/epochSignals';
 
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
@@ -20,8 +22,10 @@ export function processFile<Result>(
   }
 }
 
-function requireStages({ rows, stages }: Recording): LabeledRecording {
+function requireTrainingData({ rows, stages }: Recording): LabeledRecording {
   if (!stages) throw new Error('expected reference stages in a stage column');
+  if (splitIntoEpochs(rows).every(isGap))
+    throw new Error('no epoch has both hr_bpm and activity_count');
   return { rows, stages };
 }
 
@@ -32,6 +36,6 @@ export function readLabeledRecordings(directory: string): LabeledRecording[] {
   return fileNames
     .sort()
     .map((name) =>
-      processFile(path.join(directory, name), (text) => requireStages(parseRecording(text))),
+      processFile(path.join(directory, name), (text) => requireTrainingData(parseRecording(text))),
     );
 }

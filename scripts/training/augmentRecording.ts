@@ -1,21 +1,23 @@
-import { median } from 'simple-statistics';
+import { chunk, median } from 'simple-statistics';
 
 import type { Random } from '@/dev/recordings/random';
 import {
-  isLastRowOfSpan,
   type LabeledRecording,
   type RecordingRow,
   ROWS_PER_EPOCH,
-  ROWS_PER_SPAN,
 } from '@/dev/recordings/recording';
+import { splitIntoEpochs } from '@/dev/recordings/splitIntoEpochs';
 import type { Calibration } from '@/src/domain/nightRecords';
 import { HOUR_MS } from '@/src/domain/time';
-import { HEART_RATE_SLOT_MS } from '@/watch/sensing/epochSignals';
+import { computeMeanHeartRate, HEART_RATE_SLOT_MS } from '@/watch/sensing/epochSignals';
 import { POPULATION_CALIBRATION } from '@/watch/staging/calibration';
 
 import { thinHeartRate } from '../recordings/thinHeartRate';
 
-const MAX_SPEED_FACTOR = 1.15;
+const JUMP_PROBABILITY = 0.08;
+const MAX_JUMP_EPOCH_COUNT = 40;
+const MAX_JUMP_BPM = 2;
+const MAX_LENGTH_FACTOR = 1.15;
 const MAX_SWING_FACTOR = 1.4;
 const MAX_ACTIVITY_FACTOR = 1.8;
 const MAX_CALIBRATION_FACTOR = 1.3;
@@ -31,18 +33,25 @@ function sampleFactor(maxFactor: number, random: Random): number {
   return maxFactor ** random.sampleUniform(-1, 1);
 }
 
-function changeSpeed({ rows, stages }: LabeledRecording, speed: number): LabeledRecording {
-  const epochCount = Math.floor(Math.floor(rows.length / ROWS_PER_EPOCH) / speed);
-  const getSourceIndex = (index: number) => Math.floor((index + 0.5) * speed);
-  const spanEndRows = rows.filter((_, rowIndex) => isLastRowOfSpan(rowIndex));
+/** Lengthens and shortens periods of sleep by jumping between similar epochs of the same stage. */
+function resequenceEpochs({ rows, stages }: LabeledRecording, random: Random): LabeledRecording {
+  const heartRates = splitIntoEpochs(rows).map(computeMeanHeartRate);
+  const areSimilar = (firstIndex: number, secondIndex: number) =>
+    stages[firstIndex] === stages[secondIndex] &&
+    Math.abs((heartRates[firstIndex] ?? NaN) - (heartRates[secondIndex] ?? NaN)) <= MAX_JUMP_BPM;
+
+  const sourceIndexes: number[] = [];
+  const maxEpochCount = MAX_LENGTH_FACTOR * heartRates.length;
+  for (let index = 0; index < heartRates.length && sourceIndexes.length < maxEpochCount; index++) {
+    const targetIndex = index + Math.round(MAX_JUMP_EPOCH_COUNT * random.sampleUniform(-1, 1));
+    if (random.sampleBoolean(JUMP_PROBABILITY) && areSimilar(index, targetIndex))
+      index = targetIndex;
+    sourceIndexes.push(index);
+  }
+  const rowsByEpoch = chunk(rows, ROWS_PER_EPOCH);
   return {
-    rows: Array.from({ length: epochCount * ROWS_PER_EPOCH }, (_, rowIndex) => ({
-      hrBpm: rows[getSourceIndex(rowIndex)].hrBpm,
-      activityCount: isLastRowOfSpan(rowIndex)
-        ? spanEndRows[getSourceIndex(Math.floor(rowIndex / ROWS_PER_SPAN))].activityCount
-        : null,
-    })),
-    stages: Array.from({ length: epochCount }, (_, index) => stages[getSourceIndex(index)]),
+    rows: sourceIndexes.flatMap((index) => rowsByEpoch[index]),
+    stages: sourceIndexes.map((index) => stages[index]),
   };
 }
 
@@ -68,12 +77,10 @@ function distortSignals(rows: readonly RecordingRow[], random: Random): Recordin
 
 /** Returns `recording` as it might look for a sleeper with another heart, wrist and cycle length. */
 export function augmentRecording(recording: LabeledRecording, random: Random): LabeledRecording {
-  const distorted = { ...recording, rows: distortSignals(recording.rows, random) };
-  const { rows, stages } = changeSpeed(distorted, sampleFactor(MAX_SPEED_FACTOR, random));
-  return {
-    rows: random.sampleBoolean(SPARSE_HEART_RATE_PROBABILITY) ? thinHeartRate(rows) : rows,
-    stages,
-  };
+  const { rows, stages } = resequenceEpochs(recording, random);
+  const distortedRows = distortSignals(rows, random);
+  const isSparse = random.sampleBoolean(SPARSE_HEART_RATE_PROBABILITY);
+  return { rows: isSparse ? thinHeartRate(distortedRows) : distortedRows, stages };
 }
 
 /** Each person has one night, and a calibration measured on that night would leak its future. */

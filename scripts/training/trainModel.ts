@@ -20,7 +20,7 @@ import { prepareTrainingNight, type Sequence } from './trainingNights';
 
 const NETWORK_COUNT = 4;
 const DEFAULT_AUGMENTATION_COUNT = 8;
-const DEFAULT_STEP_COUNT = 210;
+const DEFAULT_STEP_COUNT = 240;
 
 interface TrainingOptions {
   random: Random;

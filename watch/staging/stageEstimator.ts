@@ -8,7 +8,7 @@ import type { EpochSignals } from '@/watch/sensing/epochSignals';
  * `isKnownWake` is true during Wake Back to Bed and "I'm awake". The program ignores the result
  * for those epochs and for gaps.
  */
-export type StageEstimator = (signals: EpochSignals, isKnownWake: boolean) => Stage;
+type StageEstimator = (signals: EpochSignals, isKnownWake: boolean) => Stage;
 
 /** Creates the estimator for one night. */
 export type StageEstimatorFactory = (calibration: Calibration) => StageEstimator;

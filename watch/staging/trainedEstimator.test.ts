@@ -5,6 +5,7 @@ import { createRandom } from '@/dev/recordings/random';
 import { splitIntoEpochs } from '@/dev/recordings/splitIntoEpochs';
 import { HOUR_MS } from '@/src/domain/time';
 import { createEmptySignals } from '@/watch/sensing/epochAssembler';
+import { computeMotion } from '@/watch/sensing/epochSignals';
 
 import { POPULATION_CALIBRATION } from './calibration';
 import { createTrainedEstimator } from './trainedEstimator';
@@ -90,6 +91,13 @@ test('two hours of movement before sleep are all wake', () => {
   expect(new Set(estimateStages(epochs))).toEqual(new Set(['wake']));
 });
 
+test('filter noise that turns zero counts into 3.07 changes no stage', () => {
+  const epochs = NIGHT.map((signals) =>
+    computeMotion(signals) === 0 ? { ...signals, activityCounts: [3.07, 3.07] } : signals,
+  );
+  expect(estimateStages(epochs)).toEqual(NIGHT_STAGES);
+});
+
 describe('REM estimates stay nearly the same', () => {
   test('with one heart-rate reading every 15 s', () => {
     const epochs = NIGHT.map((signals) => ({
@@ -105,16 +113,6 @@ describe('REM estimates stay nearly the same', () => {
       heartRateBpm: signals.heartRateBpm.map((bpm) => bpm && bpm + offsetBpm),
     }));
     expect(computeRemAgreement(epochs)).toBeGreaterThan(0.97);
-  });
-
-  test('when filter noise turns one zero count in 20 into 3.07', () => {
-    const epochs = NIGHT.map((signals, index) => {
-      const [firstCount, secondCount] = signals.activityCounts;
-      return index % 10 === 0
-        ? { ...signals, activityCounts: [firstCount || 3.07, secondCount] }
-        : signals;
-    });
-    expect(computeRemAgreement(epochs)).toBeGreaterThan(0.98);
   });
 
   test('after a 20-minute dropout', () => {

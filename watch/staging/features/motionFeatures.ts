@@ -2,7 +2,9 @@ import type { EpochSignals } from '@/watch/sensing/epochSignals';
 
 import { EPOCHS_PER_MINUTE, MovingAverage } from './runningStatistics';
 
-/** Summed counts of a small, a medium and a large movement. Filter noise stays below 7. */
+/** The smallest nonzero activity count, which filter noise alone can cause. */
+const NOISE_COUNT = 3.07;
+/** Summed counts of a small, a medium and a large movement. */
 const MOVEMENT_COUNT_THRESHOLDS = [7, 40, 120];
 const TYPICAL_ACTIVITY_COUNT = 10;
 const TIME_CONSTANTS_MIN = [1, 10];
@@ -18,7 +20,9 @@ export function createMotionFeatures(): (signals: EpochSignals) => number[] {
   let stillEpochCounts = MOVEMENT_COUNT_THRESHOLDS.map(() => 0);
 
   return (signals) => {
-    const [firstCount, secondCount] = signals.activityCounts.map((count) => count ?? 0);
+    const [firstCount, secondCount] = signals.activityCounts.map((count) =>
+      Math.max(0, (count ?? 0) - NOISE_COUNT),
+    );
     const totalCount = firstCount + secondCount;
     stillEpochCounts = MOVEMENT_COUNT_THRESHOLDS.map((threshold, index) =>
       totalCount > threshold ? 0 : Math.min(stillEpochCounts[index] + 1, MAX_STILL_EPOCH_COUNT),
