@@ -3,8 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './scripts/lib/chromium';
 
 const PORT = 8091;
-/** Set this to the address of `npm run dev` to test it in place of a new production build. */
-const devServerUrl = process.env.E2E_BASE_URL;
+/** Set this to the address of a served `npm run build:simulator` to skip the build. */
+const externalUrl = process.env.E2E_BASE_URL;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -14,7 +14,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: devServerUrl ?? `http://localhost:${PORT}`,
+    baseURL: externalUrl ?? `http://localhost:${PORT}`,
     launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 20_000,
     viewport: { width: 1280, height: 900 },
@@ -22,7 +22,7 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     screenshot: 'only-on-failure',
   },
-  webServer: devServerUrl
+  webServer: externalUrl
     ? undefined
     : {
         command: `npm run build:simulator && sirv dev/dist --single --quiet --port ${PORT}`,

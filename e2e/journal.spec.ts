@@ -71,6 +71,17 @@ test('a failed save says so, keeps the text and can be repeated', async ({ app }
   await expect(getButton(app.phone, /^A whale in the kitchen/)).toHaveCount(1);
 });
 
+test('leaving asks first when the draft could not be stored', async ({ app }) => {
+  await app.pressButton('Catch a dream');
+  await failAppWrites(app.page);
+  await app.getField(BODY_FIELD).fill('A whale in the kitchen');
+  await app.expectText('Your draft can’t be kept');
+
+  await app.pressButton('Back');
+
+  await app.expectText('Discard your changes?');
+});
+
 test('an empty dream is refused beside the field', async ({ app }) => {
   await app.pressButton('Catch a dream');
 

@@ -4,6 +4,7 @@ import type { SimulatorDriver } from './support/simulatorDriver';
 import {
   failAppWrites,
   overwriteKeyAndRelaunch,
+  relaunchWithStalledHistory,
   relaunchWithUnreadableStorage,
 } from './support/storageFaults';
 
@@ -46,7 +47,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await auditScreen(app, 'onboarding-4', 'Watch ready');
     });
 
-    test('empty screens are accessible and fit', async ({ driver: app }) => {
+    test('empty and loading screens are accessible and fit', async ({ driver: app }) => {
       await launchPastOnboarding(app);
       await auditScreen(app, 'home-empty', 'No report yet');
       await auditPushedScreen(app, 'Catch a dream', 'editor-empty', 'New dream');
@@ -59,6 +60,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await auditScreen(app, 'nights-empty', 'No nights yet');
       await app.page.goto('/nights/deleted');
       await auditScreen(app, 'night-deleted', 'This night is gone');
+      await relaunchWithStalledHistory(app.page, '/trends');
+      await auditScreen(app, 'trends-loading', 'Opening your journal');
     });
 
     test('full screens are accessible and fit', async ({ driver: app }) => {

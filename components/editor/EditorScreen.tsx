@@ -16,18 +16,16 @@ import { BODY_MAX_LENGTH, TITLE_MAX_LENGTH } from '@/src/domain/limits';
 import type { EntryDraft } from '@/src/domain/records';
 import { useAppActions } from '@/src/hooks/useAppStore';
 import { useEntryForm } from '@/src/hooks/useEntryForm';
-import { useWrite } from '@/src/hooks/useWrite';
+import { useLeaveGuard } from '@/src/hooks/useScreenLifecycle';
+import { useSetToast } from '@/src/hooks/useToast';
 import { navigateBack } from '@/src/navigation/navigateBack';
 
 import { DetailFields, LucidField } from './DetailFields';
 import { LinkedNightSection } from './LinkedNightSection';
 import { SignsField } from './SignsField';
 
-const SAVE_MESSAGES = {
-  successText: 'Dream saved',
-  failureText:
-    'Your dream wasn’t saved, but your text is still here. Free some space on your phone, then try again.',
-};
+const SAVE_FAILURE_TEXT = 'Your dream wasn’t saved. Free some space, then try again.';
+const AUTOSAVE_FAILURE_TEXT = 'Your draft can’t be kept right now. Save before you leave.';
 
 interface EditorScreenProps {
   /** The saved entry, or an empty draft for a new one. */
@@ -41,13 +39,24 @@ interface EditorScreenProps {
 
 export function EditorScreen({ baseline, draft, isNew, fromSessionId }: EditorScreenProps) {
   const { saveEntry, deleteEntry, discardDraft } = useAppActions();
-  const { trackWrite, isPending } = useWrite();
+  const setToast = useSetToast();
+  const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
   const [restoredDraft] = useState(draft);
   const { control, handleSubmit, hasAutosaveFailed } = useEntryForm(baseline, restoredDraft);
   const [confirmation, setConfirmation] = useState<'discard' | 'delete' | null>(null);
 
+  const { isLeaveBlocked, leaveScreen, stayOnScreen } = useLeaveGuard(hasAutosaveFailed);
+
   const handleSave = handleSubmit(async (values) => {
-    if (await trackWrite(saveEntry(convertFormToDraft(values)), SAVE_MESSAGES)) navigateBack();
+    setSaveStatus('saving');
+    const [result] = await Promise.allSettled([saveEntry(convertFormToDraft(values))]);
+    if (result.status === 'rejected') {
+      // Shown in the footer, because a toast would cover the text.
+      setSaveStatus('failed');
+      return;
+    }
+    setToast({ tone: 'success', text: 'Dream saved' });
+    leaveScreen();
   });
 
   const header = (
@@ -64,10 +73,9 @@ export function EditorScreen({ baseline, draft, isNew, fromSessionId }: EditorSc
   );
   const footer = (
     <>
-      {hasAutosaveFailed && (
-        <FieldError message="Your draft can’t be kept right now. Save before you leave." />
-      )}
-      <Button label="Save dream" onPress={handleSave} isDisabled={isPending} />
+      {saveStatus === 'failed' && <FieldError message={SAVE_FAILURE_TEXT} />}
+      {saveStatus === 'idle' && hasAutosaveFailed && <FieldError message={AUTOSAVE_FAILURE_TEXT} />}
+      <Button label="Save dream" onPress={handleSave} isDisabled={saveStatus === 'saving'} />
     </>
   );
 
@@ -106,9 +114,10 @@ export function EditorScreen({ baseline, draft, isNew, fromSessionId }: EditorSc
         <DetailFields control={control} />
       </Column>
       <LinkedNightSection control={control} fromSessionId={fromSessionId} />
+      {isLeaveBlocked && <DiscardSheet onDiscard={leaveScreen} onKeep={stayOnScreen} />}
       {confirmation === 'discard' && (
         <DiscardSheet
-          onDiscard={() => discardDraft(baseline.id).then(navigateBack)}
+          onDiscard={() => discardDraft(baseline.id).then(leaveScreen)}
           onKeep={() => setConfirmation(null)}
         />
       )}

@@ -91,7 +91,8 @@ function DeliveryLine({ status: { planDelivery, lastMessageAt } }: { status: Wat
   if (lastMessageAt !== null) {
     const date = toCalendarDate(lastMessageAt);
     const time = formatTime(lastMessageAt, getLocalTimeZone(lastMessageAt));
-    parts.push(`Last heard ${date === today ? time : `${formatDate(date, 'short')}, ${time}`}`);
+    const label = planDelivery === 'onWatch' ? 'Last heard' : 'Watch last heard';
+    parts.push(`${label} ${date === today ? time : `${formatDate(date, 'short')}, ${time}`}`);
   }
 
   if (parts.length === 0) return null;

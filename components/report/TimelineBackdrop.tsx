@@ -63,16 +63,20 @@ export function TimelineBackdrop(layerProps: TimelineLayerProps) {
     fontSize: AXIS_FONT_SIZE,
   };
 
-  const renderInterval = (kind: IntervalKind, startAt: number, endAt: number) => (
-    <Rect
-      key={`${kind}-${startAt}`}
-      x={getX(startAt)}
-      width={getX(endAt) - getX(startAt)}
-      y={0.5}
-      height={PLOT_HEIGHT - 0.5}
-      {...getIntervalPaint(kind, colors)}
-    />
-  );
+  function renderInterval(kind: IntervalKind, startAt: number, endAt: number) {
+    // Only the cue window extends into the cue lane, so the other kinds never hide it.
+    const top = kind === 'cueWindow' ? 0 : CUE_LANE_HEIGHT;
+    return (
+      <Rect
+        key={`${kind}-${startAt}`}
+        x={getX(startAt)}
+        width={getX(endAt) - getX(startAt)}
+        y={top}
+        height={PLOT_HEIGHT - top}
+        {...getIntervalPaint(kind, colors)}
+      />
+    );
+  }
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -17,17 +17,13 @@ interface RhythmPromptProps {
   text: string;
 }
 
-/** A disc that lights on each beat, over an instruction. */
+/** An instruction over a disc that lights on each beat. */
 export function RhythmPrompt({ rhythm, activeBeatIndex, title, text }: RhythmPromptProps) {
   const styles = useStyles();
   useAnnouncement(`${title} ${text}`);
 
   return (
     <View style={styles.container}>
-      <View style={[styles.disc, activeBeatIndex !== null && styles.activeDisc]}>
-        <BrandMark size={96} />
-      </View>
-      <BeatPattern rhythm={rhythm} activeBeatIndex={activeBeatIndex} dotSize={12} />
       <Column style={styles.instruction}>
         <AppText role="heading" variant="title" isCentered>
           {title}
@@ -36,6 +32,10 @@ export function RhythmPrompt({ rhythm, activeBeatIndex, title, text }: RhythmPro
           {text}
         </AppText>
       </Column>
+      <View style={[styles.disc, activeBeatIndex !== null && styles.activeDisc]}>
+        <BrandMark size={96} />
+      </View>
+      <BeatPattern rhythm={rhythm} activeBeatIndex={activeBeatIndex} dotSize={12} />
     </View>
   );
 }
@@ -45,11 +45,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 26,
+    gap: 20,
     paddingVertical: 12,
   },
   disc: {
-    padding: 36,
+    padding: 28,
     borderRadius: RADII.pill,
     borderWidth: 2,
     borderColor: colors.hairline,

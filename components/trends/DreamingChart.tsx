@@ -11,6 +11,7 @@ import { useDateFormatters } from '@/src/hooks/useDateFormatters';
 import { DARK_COLORS } from '@/src/theme/colors';
 
 const HEIGHT = 168;
+const LAST_LABEL_OVERHANG = 8;
 const DOT_MAX_COUNT = 14;
 const CHART_THEME = createChartTheme(DARK_COLORS);
 
@@ -53,7 +54,7 @@ export function DreamingChart({ nights }: { nights: readonly Night[] }) {
               },
             ]}
             yDomain={{ min: 0, max: Math.max(60, ...values), nice: true }}
-            width={width}
+            width={width - LAST_LABEL_OVERHANG}
             height={HEIGHT}
             theme={CHART_THEME}
             curve="monotone"

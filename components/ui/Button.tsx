@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 18,
     borderRadius: RADII.button,
   },
-  compact: { paddingVertical: 10, paddingHorizontal: 14, borderRadius: RADII.control },
+  compact: { gap: 6, paddingVertical: 10, paddingHorizontal: 12, borderRadius: RADII.control },
   primary: { backgroundColor: colors.ink },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.hairline },
   quiet: {},

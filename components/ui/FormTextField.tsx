@@ -4,12 +4,13 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { countCharacters, sanitizeInputText } from '@/src/domain/text';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** The counter appears once the text reaches this fraction of `characterLimit`. */
@@ -36,19 +37,10 @@ export function FormTextField<Values extends FieldValues>({
 
   return (
     <Column gap={6}>
-      <Row isSpread isWrapping>
-        <AppText variant="overline" color="inkSecondary">
-          {fieldProps.label}
-        </AppText>
-        {characterCount >= characterLimit * COUNTER_THRESHOLD && (
-          <AppText
-            variant="overline"
-            color={characterCount > characterLimit ? 'danger' : 'inkSecondary'}
-          >
-            {characterCount} / {characterLimit}
-          </AppText>
-        )}
-      </Row>
+      <AppText variant="overline" color="inkSecondary">
+        {fieldProps.label}
+      </AppText>
+
       <TextField
         ref={ref}
         text={value}
@@ -56,7 +48,18 @@ export function FormTextField<Values extends FieldValues>({
         isInvalid={error !== undefined}
         {...fieldProps}
       />
+      {characterCount >= characterLimit * COUNTER_THRESHOLD && (
+        <AppText
+          variant="badge"
+          style={styles.counter}
+          color={characterCount > characterLimit ? 'danger' : 'inkSecondary'}
+        >
+          {characterCount} / {characterLimit}
+        </AppText>
+      )}
       <FieldError message={error?.message} />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ counter: { alignSelf: 'flex-end' } });

@@ -36,3 +36,19 @@ export async function relaunchWithUnreadableStorage(page: Page): Promise<() => P
   await page.reload();
   return () => page.evaluate(() => sessionStorage.removeItem('isUnreadable'));
 }
+
+/** Opens `path` with the history load suspended at its first yield to the event loop. */
+export async function relaunchWithStalledHistory(page: Page, path: string) {
+  await page.addInitScript(() => {
+    // A second page makes the table load in the history phase.
+    for (const key of ['dreamwick/data/cueEvents', 'dreamwick/data/cueEvents/1'])
+      localStorage.setItem(key, '[]');
+    const { setTimeout } = window;
+    window.setTimeout = ((callback, delayMs) => {
+      if (delayMs !== 0) return setTimeout(callback, delayMs);
+      window.setTimeout = setTimeout;
+      return 0;
+    }) as typeof setTimeout;
+  });
+  await page.goto(path);
+}

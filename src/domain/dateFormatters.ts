@@ -50,7 +50,9 @@ export function createDateFormatters(region: RegionSettings): DateFormatters {
   const formatCache: Partial<Record<keyof typeof styles, Intl.DateTimeFormat>> = {};
   function formatLocalMs(localMs: number, style: keyof typeof styles): string {
     formatCache[style] ??= new Intl.DateTimeFormat(locale, { ...styles[style], timeZone: 'UTC' });
-    return formatCache[style].format(localMs);
+    const text = formatCache[style].format(localMs);
+    // A no-break space keeps AM or PM with its time.
+    return style === 'time' ? text.replace(' ', '\u00A0') : text;
   }
 
   return {

@@ -15,6 +15,12 @@ test('the suggested Wake Back to Bed time is a quarter hour five to six hours in
   );
 });
 
+test('a plan made well before bedtime counts from nine hours before the wake time', () => {
+  expect(suggestWbtbAt(START_AT, createPlan('12:00').schedule)).toBe(
+    Date.parse('2027-01-12T08:30Z'),
+  );
+});
+
 test('in a short night the suggestion is the latest valid time', () => {
   expect(suggestWbtbAt(START_AT, createPlan('05:00').schedule)).toBe(
     Date.parse('2027-01-12T04:00Z'),

@@ -11,6 +11,8 @@ import { HOUR_MS, MINUTE_MS, type TimeOfDay } from './time';
 
 export const DEFAULT_WAKE_TIME: TimeOfDay = '07:00';
 
+/** A plan made longer than this before its wake time is taken to be made before bedtime. */
+const MAX_LIKELY_NIGHT_MS = 9 * HOUR_MS;
 const WBTB_SUGGESTED_DELAY_MS = 5.5 * HOUR_MS;
 const WBTB_SUGGESTION_STEP_MS = 15 * MINUTE_MS;
 
@@ -18,10 +20,14 @@ function isEmptyRange(range: TimeRange): boolean {
   return range.earliestAt > range.latestAt;
 }
 
-/** A quarter hour five to six hours in, or the latest valid time. Null if the night is too short. */
-export function suggestWbtbAt(startAt: number, { wbtbRange }: NightSchedule): number | null {
-  if (isEmptyRange(wbtbRange)) return null;
-  const stepCount = Math.round((startAt + WBTB_SUGGESTED_DELAY_MS) / WBTB_SUGGESTION_STEP_MS);
+/** A quarter hour five to six hours in, or the latest valid time. Null if no time is valid. */
+export function suggestWbtbAt(
+  startAt: number,
+  { wakeAt, isWakeTimeValid, wbtbRange }: NightSchedule,
+): number | null {
+  if (!isWakeTimeValid || isEmptyRange(wbtbRange)) return null;
+  const bedtimeAt = Math.max(startAt, wakeAt - MAX_LIKELY_NIGHT_MS);
+  const stepCount = Math.round((bedtimeAt + WBTB_SUGGESTED_DELAY_MS) / WBTB_SUGGESTION_STEP_MS);
   return Math.min(stepCount * WBTB_SUGGESTION_STEP_MS, wbtbRange.latestAt);
 }
 

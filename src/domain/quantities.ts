@@ -3,13 +3,13 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** For example "45 min" or "7 h 20 min". A no-break space keeps each unit with its number. */
+/** For example "45 min" or "7 h 20 min". No-break spaces keep it on one line. */
 export function formatDuration(durationMin: number): string {
   const roundedMin = Math.round(durationMin);
   const hours = Math.floor(roundedMin / 60);
   const minutes = roundedMin % 60;
   if (hours === 0) return `${minutes}\u00A0min`;
-  return minutes === 0 ? `${hours}\u00A0h` : `${hours}\u00A0h ${minutes}\u00A0min`;
+  return minutes === 0 ? `${hours}\u00A0h` : `${hours}\u00A0h\u00A0${minutes}\u00A0min`;
 }
 
 export const MISSING_VALUE = '–';
