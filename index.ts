@@ -7,7 +7,6 @@ import { App } from '@/components/App';
 import { NativeDatePicker } from '@/components/pickers/NativeDatePicker';
 import { NativeTimePicker } from '@/components/pickers/NativeTimePicker';
 import { createAppleTransport } from '@/link/apple/appleTransport';
-import { requestSensorAccess } from '@/link/apple/sensorAccess';
 import { createWatchLink } from '@/link/createWatchLink';
 import { watchLinkModule } from '@/modules/watch-link';
 import { createReminderNotifications } from '@/src/services/reminderNotifications';
@@ -23,7 +22,9 @@ const services: Services = {
   }),
   clock: systemClock,
   notifications: createReminderNotifications(),
-  requestSensorAccess: () => requestSensorAccess(watchLinkModule),
+  requestSensorAccess: async () => {
+    await watchLinkModule?.requestSensorAccess();
+  },
   openSystemSettings: openSettings,
   TimePicker: NativeTimePicker,
   DatePicker: NativeDatePicker,

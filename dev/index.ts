@@ -24,12 +24,17 @@ const services: Services = {
   }),
   clock,
   notifications,
-  requestSensorAccess: async () =>
-    store.getState().channel?.pairingState === 'unsupported' ? 'unsupported' : 'requested',
+  requestSensorAccess: async () => {},
   openSystemSettings: async () => store.setState({ areSystemSettingsOpen: true }),
   TimePicker: BrowserTimePicker,
   DatePicker: BrowserDatePicker,
 };
+
+// A phone puts the caret at the end of a focused field; a browser puts it at the start.
+document.addEventListener('focusin', ({ target }) => {
+  if (target instanceof HTMLTextAreaElement && target.selectionEnd === 0)
+    target.selectionStart = target.value.length;
+});
 
 // Detaches inactive tabs, as iOS and Android do by default.
 enableScreens();

@@ -28,9 +28,32 @@ describe('status', () => {
       state: 'ready',
       missingReason: null,
       planDelivery: 'onWatch',
+      runningPlanId: null,
       lastMessageAt: BEDTIME_AT,
       isErasePending: false,
     });
+  });
+
+  test('a running night keeps naming its own plan after a newer one is sent', async () => {
+    const { link, watch } = await launchWithPlan();
+    watch.pressButton('Start');
+    watch.runUntilMinute(1);
+
+    await link.sendPlan({ ...DEFAULT_PLAN, id: 'plan-2', sequence: 2 });
+    await waitUntilIdle();
+
+    expect((await link.status()).runningPlanId).toBe(DEFAULT_PLAN.id);
+  });
+
+  test('out of range, a night counts as running only until its scheduled end', async () => {
+    const { system, link, watch, channel } = await launchWithPlan();
+    watch.pressButton('Start');
+    watch.runUntilMinute(1);
+    channel.setInRange(false);
+
+    await system.advanceMinutes(510);
+
+    expect((await link.status()).runningPlanId).toBeNull();
   });
 
   test.each(['unsupported', 'unpaired', 'appNotInstalled'])(
@@ -183,7 +206,12 @@ describe('results', () => {
     expect(channel.state.inbox).toHaveLength(1);
   });
 
-  const stateBody = encodeMessage({ type: 'state', plans: [], isPermissionMissing: true });
+  const stateBody = encodeMessage({
+    type: 'state',
+    plans: [],
+    isPermissionMissing: true,
+    runningNight: null,
+  });
   test.each([
     ['malformed', stateBody.slice(1)],
     ['oversized', stateBody.padEnd(MESSAGE_MAX_LENGTH + 1)],

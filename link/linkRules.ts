@@ -43,6 +43,7 @@ export function applyWatchMessage(
   if (message.type !== 'state') return state;
 
   state.isPermissionMissing = message.isPermissionMissing;
+  state.runningNight = message.runningNight;
   if (state.delivery) {
     const { plan } = state.delivery;
     const isAcknowledged = message.plans.some(
@@ -89,12 +90,14 @@ export function deriveStatus(
   pairingState: PairingState,
   now: number,
 ): WatchStatus {
+  const { runningNight } = state;
   const missingReason = getMissingReason(state, pairingState, now);
   const connectedState = state.isPermissionMissing ? 'permissionMissing' : 'ready';
   return {
     state: missingReason ? 'missing' : connectedState,
     missingReason,
     planDelivery: getPlanDelivery(state),
+    runningPlanId: runningNight && now < runningNight.endAt ? runningNight.planId : null,
     lastMessageAt: state.lastMessageAt === null ? null : Math.min(state.lastMessageAt, now),
     isErasePending: state.pendingEraseIds.length > 0,
   };

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { idSchema, sessionPlanSchema } from '@/src/domain/records';
 import { timestampSchema } from '@/src/domain/time';
 import type { KeyValueStore } from '@/src/services/types';
+import { runningNightSchema } from '@/watch/messages';
 import { parseJson } from '@/watch/persistence/parseJson';
 
 export const LINK_STATE_KEY = 'dreamwick/link';
@@ -17,6 +18,7 @@ const linkStateSchema = z.object({
   hasSentPlan: z.boolean(),
   pendingEraseIds: z.array(idSchema),
   isPermissionMissing: z.boolean(),
+  runningNight: runningNightSchema,
   lastMessageAt: timestampSchema.nullable(),
 });
 export type LinkState = z.infer<typeof linkStateSchema>;
@@ -26,6 +28,7 @@ const EMPTY_STATE: LinkState = {
   hasSentPlan: false,
   pendingEraseIds: [],
   isPermissionMissing: false,
+  runningNight: null,
   lastMessageAt: null,
 };
 

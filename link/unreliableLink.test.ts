@@ -163,7 +163,10 @@ test('every ended night that was not deleted is stored exactly once and leaves t
 test('a repeated delivery does not restore a deleted night', async () => {
   const scenario = await runSteps([]);
   scenario.recordNight();
-  scenario.repeatMessage({ direction: 'toPhone', index: 0 });
+  const index = scenario.system.channel.state.toPhone.findIndex((body) =>
+    body.includes('"type":"night"'),
+  );
+  scenario.repeatMessage({ direction: 'toPhone', index });
   await waitUntilIdle();
   expect(scenario.getState().sessions).toHaveLength(1);
   await scenario.deleteNight();

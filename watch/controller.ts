@@ -2,6 +2,7 @@ import type { EndReason } from '@/src/domain/nightRecords';
 
 import { createBedtime } from './bedtime';
 import type { DeviceState, EmitEffect, WatchEvent } from './hostProtocol';
+import type { RunningNight } from './messages';
 import { getBatteryPct, measureDrainRate } from './night/battery';
 import type { NightLog } from './night/nightLog';
 import { buildNightResult } from './night/nightResult';
@@ -34,7 +35,7 @@ export function createController(
   const saved = decodeSavedFiles(files);
   const writer = createFileWriter(files, emit);
   const store = createWatchStore(saved, writer);
-  const sync = createSync({ store, writer, emit, eraseInstallation });
+  const sync = createSync({ store, writer, emit, eraseInstallation, getRunningNight });
   const bedtime = createBedtime({
     store,
     emit,
@@ -53,6 +54,12 @@ export function createController(
       emit,
       saveRecord: store.appendNightRecord,
     });
+  }
+
+  function getRunningNight(): RunningNight {
+    return (
+      session && { planId: session.state.header.plan.id, endAt: getScheduledEndAt(session.state) }
+    );
   }
 
   function recoverNight(log: NightLog, isNewest: boolean, device: DeviceState): void {
@@ -167,7 +174,7 @@ export function createController(
         break;
     }
 
-    sync.reportPermissions(device);
+    sync.reportStateChange(device);
     updateSensors(device);
     updateScreen(device);
   };

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { nightResultSchema } from '@/src/domain/nightRecords';
 import { idSchema, sessionPlanSchema } from '@/src/domain/records';
+import { timestampSchema } from '@/src/domain/time';
 
 // The wire format between phone and watch. Any message may be dropped, repeated or reordered.
 
@@ -20,13 +21,18 @@ const phoneMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type PhoneMessage = z.infer<typeof phoneMessageSchema>;
 
+/** `endAt` is the scheduled end, after which a phone out of range treats the night as over. */
+export const runningNightSchema = z.object({ planId: idSchema, endAt: timestampSchema }).nullable();
+export type RunningNight = z.infer<typeof runningNightSchema>;
+
 const watchMessageSchema = z.discriminatedUnion('type', [
-  /** Also sent unprompted at launch and when `isPermissionMissing` changes. */
+  /** Also sent unprompted at launch and when `isPermissionMissing` or `runningNight` changes. */
   z.object({
     type: z.literal('state'),
     /** The newest plan of each installation that has data on the watch. The last one is in use. */
     plans: z.array(sessionPlanSchema.pick({ installationId: true, sequence: true })),
     isPermissionMissing: z.boolean(),
+    runningNight: runningNightSchema,
   }),
   z.object({ type: z.literal('night'), night: nightResultSchema }),
   z.object({ type: z.literal('eraseAck'), installationId: idSchema }),

@@ -1,5 +1,10 @@
 import type { DeviceState, EmitEffect } from './hostProtocol';
-import { decodePhoneMessage, encodeMessage, type WatchMessage } from './messages';
+import {
+  decodePhoneMessage,
+  encodeMessage,
+  type RunningNight,
+  type WatchMessage,
+} from './messages';
 import { isPermissionDenied } from './permissions';
 import type { FileWriter } from './persistence/fileWriter';
 import type { WatchStore } from './persistence/watchStore';
@@ -8,8 +13,8 @@ import type { WatchStore } from './persistence/watchStore';
 interface Sync {
   /** Ignores a malformed or oversized `body`. */
   handleMessage(body: string, device: DeviceState): void;
-  /** Sends `state` on the first call, and after that whenever the permissions have changed. */
-  reportPermissions(device: DeviceState): void;
+  /** Sends `state` on the first call, and after that whenever the permissions or the running night change. */
+  reportStateChange(device: DeviceState): void;
   sendQueuedResults(): void;
 }
 
@@ -18,10 +23,18 @@ interface SyncOptions {
   writer: FileWriter;
   emit: EmitEffect;
   eraseInstallation(installationId: string): void;
+  getRunningNight(): RunningNight;
 }
 
-export function createSync({ store, writer, emit, eraseInstallation }: SyncOptions): Sync {
+export function createSync({
+  store,
+  writer,
+  emit,
+  eraseInstallation,
+  getRunningNight,
+}: SyncOptions): Sync {
   let reportedPermissionMissing: boolean | null = null;
+  let reportedNight: RunningNight = null;
 
   /** The host drops a message that follows a failed write, so this never confirms unsaved data. */
   function sendConfirmation(message: WatchMessage): void {
@@ -31,12 +44,14 @@ export function createSync({ store, writer, emit, eraseInstallation }: SyncOptio
 
   function sendState(device: DeviceState): void {
     reportedPermissionMissing = isPermissionDenied(device);
+    reportedNight = getRunningNight();
     sendConfirmation({
       type: 'state',
       plans: store
         .getProfiles()
         .map(({ plan }) => ({ installationId: plan.installationId, sequence: plan.sequence })),
       isPermissionMissing: reportedPermissionMissing,
+      runningNight: reportedNight,
     });
   }
 
@@ -48,8 +63,10 @@ export function createSync({ store, writer, emit, eraseInstallation }: SyncOptio
 
   return {
     sendQueuedResults,
-    reportPermissions(device) {
-      if (isPermissionDenied(device) !== reportedPermissionMissing) sendState(device);
+    reportStateChange(device) {
+      const hasNightChanged = getRunningNight()?.endAt !== reportedNight?.endAt;
+      if (hasNightChanged || isPermissionDenied(device) !== reportedPermissionMissing)
+        sendState(device);
     },
     handleMessage(body, device) {
       const decoded = decodePhoneMessage(body);

@@ -61,7 +61,7 @@ export interface Services {
   clock: Clock;
   notifications: ReminderNotifications;
   /** Shows the heart-rate and motion prompt. HealthKit hides the answer; `WatchLink.status` reports the watch's. */
-  requestSensorAccess(): Promise<'requested' | 'unsupported'>;
+  requestSensorAccess(): Promise<void>;
   openSystemSettings(): Promise<void>;
   TimePicker: ComponentType<TimePickerProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -14,6 +14,8 @@ export interface WatchStatus {
   /** Set only when `state` is `missing`. */
   missingReason: WatchMissingReason | null;
   planDelivery: 'none' | 'waiting' | 'onWatch';
+  /** The plan of the night that the watch is running, as far as the phone knows. */
+  runningPlanId: string | null;
   lastMessageAt: number | null;
   /** True until the watch has acknowledged an `erase`. */
   isErasePending: boolean;

@@ -53,7 +53,9 @@ describe('totals', () => {
 
     watch.runUntilMinute(14.5 * 60);
 
-    const { body } = watch.getEffects('sendMessage').at(-1);
+    const { body } = watch
+      .getEffects('sendMessage')
+      .find((effect) => JSON.parse(effect.body).message.type === 'night');
     expect(JSON.parse(body).message.night.epochs.stages).toHaveLength(1740);
     expect(body.length).toBeLessThan(MESSAGE_MAX_LENGTH / 2);
   });

@@ -1,12 +1,12 @@
 import type { SleepSession } from '@/src/domain/nightRecords';
 import { END_REASON_LABELS } from '@/src/domain/nightSummary';
-import { formatCount, formatDuration } from '@/src/domain/quantities';
+import { formatCount, formatMinutes } from '@/src/domain/quantities';
 
 import { createButton, type Screen } from './buttons';
 
 function formatTotals({ sleepMinutes, remMinutes, cueCount }: SleepSession): string {
   if (sleepMinutes === 0) return 'No sleep detected';
-  return `${formatDuration(remMinutes)} dreaming · ${formatCount(cueCount, 'cue')}`;
+  return `${formatMinutes(remMinutes)} dreaming · ${formatCount(cueCount, 'cue')}`;
 }
 
 /** W3. */
