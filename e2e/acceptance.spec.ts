@@ -78,7 +78,7 @@ test('acceptance 4: dreaming at 2 h of 8 h plays no cue before the 4 h mark', as
 
   await app.stopNight();
   await app.openLastReport();
-  await expect(app.phone.getByRole('group', { name: 'Dream time' })).toContainText('120 min');
+  await expect(app.phone.getByRole('group', { name: 'Dream time' })).toContainText(/120\smin/);
   await expect(getCueRows(app)).toHaveText([/^3:00\sAM/]);
 });
 
@@ -92,7 +92,7 @@ test('acceptance 5: five dreaming epochs after the midpoint play and store one c
   await expect(app.haptics).toHaveCount(0);
   await app.pressControl('+30 s');
 
-  await expect(app.haptics).toHaveText(['4 “click” taps']);
+  await expect(app.haptics).toHaveText(['Heartbeat, Soft']);
   await app.stopNight();
   await app.page.reload();
   await app.openLastReport();
@@ -132,7 +132,7 @@ test('acceptance 7: three awakenings end cueing, and the report says so', async 
   await expect(app.haptics).toHaveCount(3);
   await app.openLastReport();
   await app.expectText('Cues were turned off');
-  await app.expectText(/You dreamed for about 4\sh 30\smin/);
+  await app.expectText(/You dreamed for about 270\smin/);
 });
 
 test('acceptance 8: the battery guard ends the night at 14% and keeps its report', async ({
@@ -216,7 +216,7 @@ test('acceptance 11: one lucid date of four gives a 7-day lucid rate of 25%', as
 
   await expect(app.phone.getByRole('radio', { name: '7 days' })).toBeChecked();
   await expect(app.phone.getByRole('group', { name: 'Lucid rate', exact: true })).toContainText(
-    '25%1 of 4 nights',
+    '25%Lucid on 1 of 4 nights',
   );
 });
 

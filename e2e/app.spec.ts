@@ -62,6 +62,16 @@ for (const [path, expectedTitle] of [
   });
 }
 
+test('a double tap cannot confirm "Delete all data"', async ({ app }) => {
+  await app.openTab('Settings');
+  await app.pauseTimers();
+
+  await app.pressButton('Delete all data');
+  await app.page.clock.runFor(400);
+
+  await expect(getButton(app.sheet, 'Delete everything')).toBeDisabled();
+});
+
 test('Back from a deep link goes to Home', async ({ app }) => {
   await app.page.goto('/legal/privacy');
 

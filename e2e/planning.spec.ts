@@ -38,7 +38,24 @@ test('a plan sent out of range waits, survives a reload and arrives later', asyn
   await app.toggleControl('Watch in range');
 
   await expect(app.watch).toContainText('B · Tide');
-  await app.expectText(/Plan is on your watch · Last heard 11:10\sPM/);
+  await app.expectText(/Plan is on your watch · Last synced 11:10\sPM/);
+});
+
+test('Home says that a plan sent during a night does not change that night', async ({ app }) => {
+  await app.startNight();
+  await app.expectText('Night in progress');
+
+  await app.sendPlan({ wakeTime: '06:00' });
+
+  await app.expectText('This night keeps the plan and alarm it started with');
+});
+
+test('the plan says when sending would replace the cue on the watch', async ({ app }) => {
+  await app.sendPlan({ rhythm: 'Ripple', strength: 'Soft' });
+
+  await app.pressButton('Plan tonight');
+
+  await app.expectText('Cue changes from Ripple, Soft to Heartbeat, Medium');
 });
 
 test('a changed intention is sent to the watch again', async ({ app }) => {
@@ -88,8 +105,10 @@ test('the rehearsal ring counts down 60 seconds', async ({ app }) => {
 test('on Android the app says that night sensing needs an Apple Watch', async ({ driver }) => {
   await driver.launchApp();
   await driver.selectControlOption('Android');
+  await driver.expectText('Step 1 of 2');
 
-  await driver.completeOnboarding();
+  await driver.pressButton('I understand and accept');
+  await driver.pressButton('Allow notifications');
 
   await driver.expectText('Night sensing needs an Apple Watch');
   await expect(getButton(driver.phone, 'Plan tonight')).toBeHidden();

@@ -174,7 +174,9 @@ test('a week of practice', async ({ app }) => {
   await test.step('Trends compare only sides that have five nights', async () => {
     const getCard = (name: string) => app.phone.getByRole('group', { name, exact: true });
     await app.openTab('Trends');
-    await expect(getCard('Lucid rate')).toContainText(/20%1 of 5 nights.*Up 20 pts.*from 0 of 5/);
+    await expect(getCard('Lucid rate')).toContainText(
+      /20%Lucid on 1 of 5 nights.*Up 20 pts.*from 0 of 5/,
+    );
     await expect(
       app.phone.getByRole('img', { name: 'Dream calendar: dreams on 10 days, lucid on 1' }),
     ).toBeVisible();

@@ -19,7 +19,8 @@ export default function NewDreamRoute() {
   const [{ baseline, draft }] = useState(() => {
     const { sessions, entries, drafts, cueAnswerBySessionId } = store.state.getState();
     const session = sessions.find(({ id }) => id === fromSessionId);
-    const date = session?.date ?? today;
+    // A night that ended before midnight has tomorrow's date, which an entry may not have.
+    const date = session && session.date < today ? session.date : today;
     const unfinishedDraft =
       drafts.find(({ id }) => id === draftId) ??
       drafts.find(

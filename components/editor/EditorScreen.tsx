@@ -59,9 +59,10 @@ export function EditorScreen({ baseline, draft, isNew, fromSessionId }: EditorSc
     leaveScreen();
   });
 
+  const newTitle = restoredDraft ? 'Unfinished dream' : 'New dream';
   const header = (
     <BackHeader
-      title={isNew ? 'New dream' : 'Dream'}
+      title={isNew ? newTitle : 'Dream'}
       accessory={
         <IconButton
           icon="trash-outline"

@@ -10,9 +10,10 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { getLocalTimeZone, toCalendarDate } from '@/src/domain/calendar';
 import type { SessionPlan } from '@/src/domain/records';
-import { RHYTHM_DEFINITIONS, STRENGTH_DEFINITIONS } from '@/src/domain/rhythms';
+import { formatCue } from '@/src/domain/rhythms';
+import { isPlanUnusableAtBedtime } from '@/src/domain/timeOfDayRules';
 import { useAppState } from '@/src/hooks/useAppStore';
-import { useToday } from '@/src/hooks/useClock';
+import { useClockValue, useToday } from '@/src/hooks/useClock';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
 import type { WatchStatus } from '@/src/services/watchLink';
 
@@ -22,6 +23,7 @@ export function TonightCard({ status }: { status: WatchStatus | null }) {
   const plan = useAppState((state) => state.plan);
   const intention = useAppState((state) => state.settings.intention);
   const { badge, advice } = describeWatchStatus(status);
+  const isUnsupported = status?.missingReason === 'unsupported';
 
   return (
     <NightCard>
@@ -29,17 +31,21 @@ export function TonightCard({ status }: { status: WatchStatus | null }) {
         <AppText role="heading" variant="overline" color="inkSecondary">
           {plan ? 'Tonight, until' : 'Tonight'}
         </AppText>
-        <Badge {...badge} />
+        {!isUnsupported && <Badge {...badge} />}
       </Row>
       <Column gap={4}>
         {plan ? (
           <PlanSummary plan={plan} />
         ) : (
-          <AppText variant="title">
-            {status?.missingReason === 'unsupported' ? 'Set your intention' : 'No plan yet'}
-          </AppText>
+          <AppText variant="title">{isUnsupported ? 'Set your intention' : 'No plan yet'}</AppText>
         )}
         {status && <DeliveryLine status={status} />}
+        {status?.runningPlanId && status.runningPlanId !== plan?.id && (
+          <AppText variant="note">
+            This night keeps the plan and alarm it started with. To use the new ones now, stop and
+            start again on your watch.
+          </AppText>
+        )}
         {status && advice && <AppText variant="note">{advice}</AppText>}
       </Column>
       <Column gap={6}>
@@ -62,11 +68,8 @@ export function TonightCard({ status }: { status: WatchStatus | null }) {
 
 function PlanSummary({ plan }: { plan: SessionPlan }) {
   const { formatTimeOfDay } = useDateFormatters();
-  const details = [
-    plan.wakeAlarmEnabled ? 'Wake-up buzz' : 'No alarm',
-    RHYTHM_DEFINITIONS[plan.rhythm].name,
-    STRENGTH_DEFINITIONS[plan.strength].name,
-  ];
+  const isOutdated = useClockValue((now) => isPlanUnusableAtBedtime(plan, now));
+  const details = [plan.wakeAlarmEnabled ? 'Wake-up buzz' : 'No alarm', formatCue(plan)];
   if (plan.wbtbEnabled && plan.wbtbTime)
     details.push(`Wake Back to Bed at ${formatTimeOfDay(plan.wbtbTime)}`);
 
@@ -74,8 +77,11 @@ function PlanSummary({ plan }: { plan: SessionPlan }) {
     <>
       <Quantity variant="hero" text={formatTimeOfDay(plan.wakeTime)} />
       <AppText variant="note" color="inkSecondary">
-        {details.join(' · ')}
+        {details.join(' · ')}{' '}
       </AppText>
+      {isOutdated && (
+        <AppText variant="note">That wake time doesn’t fit tonight. Send a new plan.</AppText>
+      )}
     </>
   );
 }
@@ -91,8 +97,8 @@ function DeliveryLine({ status: { planDelivery, lastMessageAt } }: { status: Wat
   if (lastMessageAt !== null) {
     const date = toCalendarDate(lastMessageAt);
     const time = formatTime(lastMessageAt, getLocalTimeZone(lastMessageAt));
-    const label = planDelivery === 'onWatch' ? 'Last heard' : 'Watch last heard';
-    parts.push(`${label} ${date === today ? time : `${formatDate(date, 'short')}, ${time}`}`);
+
+    parts.push(`Last synced ${date === today ? time : `${formatDate(date, 'short')}, ${time}`}`);
   }
 
   if (parts.length === 0) return null;

@@ -23,6 +23,17 @@ export function describeWatchStatus(status: WatchStatus | null): WatchStatusText
         advice: 'Looking for your watch.',
       };
     case 'ready':
+      if (status.runningPlanId)
+        return {
+          badge: { label: 'Night in progress', tone: 'success', icon: 'moon' },
+          advice: null,
+        };
+      if (status.planDelivery === 'waiting' || status.isErasePending)
+        return {
+          badge: { label: 'Waiting for watch', tone: 'neutral', icon: 'sync' },
+          advice: null,
+        };
+
       return {
         badge: { label: 'Watch ready', tone: 'success', icon: 'checkmark-circle' },
         advice: null,

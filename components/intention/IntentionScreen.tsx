@@ -39,6 +39,7 @@ export function IntentionScreen() {
       footer={
         <Button
           label={isDirty ? 'Save intention' : 'Done'}
+          variant={isDirty ? 'primary' : 'secondary'}
           onPress={isDirty ? handleSave : leaveScreen}
           isDisabled={isPending}
         />

@@ -69,7 +69,7 @@ export function RehearsalTimer({ children }: PropsWithChildren) {
       <Button
         label={isRunning ? 'Stop rehearsal' : idleLabel}
         icon={isRunning ? 'stop' : 'play'}
-        variant="secondary"
+        variant={isRunning ? 'secondary' : 'primary'}
         isCompact
         onPress={toggleTimer}
       />

@@ -78,7 +78,7 @@ function EmptyJournal({ isFiltered }: { isFiltered: boolean }) {
   return (
     <StateMessage
       icon="book-outline"
-      title="A blank page"
+      title="A fragment is enough"
       message="No dreams yet — write your first one after waking."
     />
   );

@@ -7,7 +7,8 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Column } from '@/components/ui/Stack';
 import type { SleepSession } from '@/src/domain/nightRecords';
 import { getNightHeadline } from '@/src/domain/nightSummary';
-import { formatCount, formatDuration } from '@/src/domain/quantities';
+import { formatCount, formatDuration, formatMinutes } from '@/src/domain/quantities';
+import { isDaytimeSleep } from '@/src/domain/timeOfDayRules';
 import { useToday } from '@/src/hooks/useClock';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
 
@@ -19,16 +20,22 @@ interface NightListCardProps {
   onPress?(): void;
 }
 
-export function NightListCard({ session, onPress }: NightListCardProps) {
-  const { formatRelativeDate } = useDateFormatters();
+function useSessionTitle(session: SleepSession): string {
+  const { formatRelativeDate, formatListDate } = useDateFormatters();
   const today = useToday();
+  if (isDaytimeSleep(session)) return `${formatRelativeDate(session.date, today)}, by day`;
+  if (session.date < today) return formatListDate(session.date, today);
   // A night is dated by its morning, so one that ended before midnight has tomorrow's date.
-  const recentTitle = session.date === today ? 'Last night' : 'Tonight';
+  return session.date === today ? 'Last night' : 'Tonight';
+}
+
+export function NightListCard({ session, onPress }: NightListCardProps) {
+  const title = useSessionTitle(session);
   const hasSleep = session.sleepMinutes > 0;
 
   return (
     <ListCard
-      title={session.date < today ? formatRelativeDate(session.date, today) : recentTitle}
+      title={title}
       details={[
         hasSleep ? `${formatDuration(session.sleepMinutes)} asleep` : getNightHeadline(session),
         formatCount(session.cueCount, 'cue'),
@@ -36,7 +43,7 @@ export function NightListCard({ session, onPress }: NightListCardProps) {
       accessory={
         hasSleep && (
           <Column gap={0} style={styles.figure}>
-            <Quantity variant="lead" text={`${Math.round(session.remMinutes)} min`} />
+            <Quantity variant="lead" text={formatMinutes(session.remMinutes)} />
             <AppText variant="caption" color="inkSecondary">
               dreaming
             </AppText>

@@ -9,7 +9,7 @@ export function DisclaimerStep(stepProps: StepProps) {
     <StepLayout
       {...stepProps}
       headlineLines={['Know when', 'it’s a dream.']}
-      introduction="Learn a rhythm by day. At night, Dreamwick taps it on your wrist while you dream, to help you become lucid: aware that you’re dreaming."
+      introduction="Learn a rhythm by day. At night, an Apple Watch taps it on your wrist while you dream, to help you become lucid: aware that you’re dreaming."
       footer={<Button label="I understand and accept" onPress={stepProps.onNext} />}
     >
       <PointList points={DISCLAIMER_PAGE.points} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useAppActions } from '@/src/hooks/useAppStore';
+import { useIsWatchSupported } from '@/src/hooks/useWatchStatus';
 import { useWrite } from '@/src/hooks/useWrite';
 
 import { DisclaimerStep } from './DisclaimerStep';
@@ -8,25 +9,28 @@ import { NotificationsStep } from './NotificationsStep';
 import { PairingStep } from './PairingStep';
 import { SensorsStep } from './SensorsStep';
 
-const STEPS = [DisclaimerStep, SensorsStep, NotificationsStep, PairingStep];
+const ALL_STEPS = [DisclaimerStep, SensorsStep, NotificationsStep, PairingStep];
+const STEPS_WITHOUT_WATCH = [DisclaimerStep, NotificationsStep];
 
 export function OnboardingScreen() {
   const { completeOnboarding } = useAppActions();
   const { trackWrite } = useWrite();
-  const [stepIndex, setStepIndex] = useState(0);
-  const Step = STEPS[stepIndex];
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const steps = useIsWatchSupported() ? ALL_STEPS : STEPS_WITHOUT_WATCH;
+  const stepIndex = Math.min(requestedIndex, steps.length - 1);
+  const Step = steps[stepIndex];
 
   function handleNext() {
-    if (stepIndex < STEPS.length - 1) setStepIndex(stepIndex + 1);
+    if (stepIndex < steps.length - 1) setRequestedIndex(stepIndex + 1);
     else void trackWrite(completeOnboarding());
   }
 
   return (
     <Step
       stepIndex={stepIndex}
-      stepCount={STEPS.length}
+      stepCount={steps.length}
       onNext={handleNext}
-      onBack={() => setStepIndex(stepIndex - 1)}
+      onBack={() => setRequestedIndex(stepIndex - 1)}
     />
   );
 }

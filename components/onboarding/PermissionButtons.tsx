@@ -20,8 +20,8 @@ export function PermissionButtons({ label, requestPermission, onNext }: Permissi
 
   return (
     <>
-      <Button label={label} onPress={handleRequest} isDisabled={isPending} />
       <Button label="Not now" variant="quiet" isCompact onPress={onNext} />
+      <Button label={label} onPress={handleRequest} isDisabled={isPending} />
     </>
   );
 }

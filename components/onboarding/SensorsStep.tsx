@@ -1,7 +1,5 @@
-import { Button } from '@/components/ui/Button';
 import { type Point, PointList } from '@/components/ui/PointList';
 import { useServices } from '@/src/hooks/useServices';
-import { useWatchStatus } from '@/src/hooks/useWatchStatus';
 
 import { PermissionButtons } from './PermissionButtons';
 import { StepLayout, type StepProps } from './StepLayout';
@@ -26,27 +24,18 @@ const POINTS: Point[] = [
 
 export function SensorsStep(stepProps: StepProps) {
   const { requestSensorAccess } = useServices();
-  const isUnsupported = useWatchStatus()?.missingReason === 'unsupported';
 
   return (
     <StepLayout
       {...stepProps}
       headlineLines={['A watch can', 'sense a dream.']}
-      introduction={
-        isUnsupported
-          ? 'Night sensing needs an Apple Watch, so there’s nothing to allow on this phone.'
-          : 'Dreamwick needs two signals from your Apple Watch to estimate when you’re dreaming.'
-      }
+      introduction="Dreamwick needs two signals from your Apple Watch to estimate when you’re dreaming."
       footer={
-        isUnsupported ? (
-          <Button label="Continue" onPress={stepProps.onNext} />
-        ) : (
-          <PermissionButtons
-            label="Allow heart rate and motion"
-            requestPermission={requestSensorAccess}
-            onNext={stepProps.onNext}
-          />
-        )
+        <PermissionButtons
+          label="Allow heart rate and motion"
+          requestPermission={requestSensorAccess}
+          onNext={stepProps.onNext}
+        />
       }
     >
       <PointList points={POINTS} />

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { CuePicker } from '@/components/cue/CuePicker';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { BackHeader } from '@/components/ui/Headers';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { formatCue } from '@/src/domain/rhythms';
 import { useAppActions, useAppState } from '@/src/hooks/useAppStore';
 import { usePlanForm } from '@/src/hooks/usePlanForm';
 import { useWrite } from '@/src/hooks/useWrite';
@@ -24,6 +26,7 @@ const REFUSAL_TEXTS = {
 export function PlanScreen() {
   const form = usePlanForm();
   const intention = useAppState((state) => state.settings.intention);
+  const lastPlan = useAppState((state) => state.plan);
   const { sendPlan } = useAppActions();
   const { trackWrite, isPending } = useWrite();
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -31,12 +34,17 @@ export function PlanScreen() {
   async function handleSend() {
     setIsSubmitted(true);
     if (form.error) return;
-    const successText = 'Plan saved. Press Start on your watch at bedtime.';
+    const successText = 'Plan saved for your next Start';
     if (await trackWrite(sendPlan(form.values), { successText })) navigateBack();
   }
 
   const footer = (
     <>
+      {lastPlan && formatCue(lastPlan) !== formatCue(form.values) && (
+        <AppText variant="caption" color="inkSecondary" isCentered>
+          Cue changes from {formatCue(lastPlan)} to {formatCue(form.values)}
+        </AppText>
+      )}
       {isSubmitted && form.error && <FieldError message={REFUSAL_TEXTS[form.error.field]} />}
       <Button
         label="Send to watch"
@@ -49,7 +57,7 @@ export function PlanScreen() {
 
   return (
     <Screen header={<BackHeader title="Plan tonight" />} footer={footer}>
-      <WakeTimeCard form={form} />
+      <WakeTimeCard form={form} isSubmitted={isSubmitted} />
       <WakeOptions form={form} />
       <RowGroup>
         <LinkRow

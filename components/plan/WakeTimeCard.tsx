@@ -12,11 +12,12 @@ import { useServices } from '@/src/hooks/useServices';
 
 import { NightBar } from './NightBar';
 
-export function WakeTimeCard({ form }: { form: PlanForm }) {
+export function WakeTimeCard({ form, isSubmitted }: { form: PlanForm; isSubmitted: boolean }) {
   const { formatTime } = useDateFormatters();
   const { TimePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { values, schedule, startAt, timeZone, error, updateValues } = form;
+  const errorMessage = error?.field === 'wakeTime' ? error.message : undefined;
 
   return (
     <>
@@ -26,9 +27,13 @@ export function WakeTimeCard({ form }: { form: PlanForm }) {
           value={values.wakeTime}
           onPress={() => setIsPickerOpen(true)}
         />
-        {error?.field === 'wakeTime' ? (
-          <FieldError message={error.message} />
-        ) : (
+        {errorMessage && isSubmitted && <FieldError message={errorMessage} />}
+        {errorMessage && !isSubmitted && (
+          <AppText variant="note" color="inkSecondary">
+            {errorMessage}
+          </AppText>
+        )}
+        {!errorMessage && (
           <>
             <NightBar startAt={startAt} schedule={schedule} />
             <AppText variant="note" color="inkSecondary">

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { EntryCard } from '@/components/journal/EntryCard';
 import { ChoicePill } from '@/components/ui/ChoicePill';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { SleepSession } from '@/src/domain/nightRecords';
 import { useAppActions, useAppState } from '@/src/hooks/useAppStore';
@@ -16,6 +17,9 @@ interface NightDreamsSectionProps {
 export function NightDreamsSection({ session, fromEntryId }: NightDreamsSectionProps) {
   const entries = useAppState((state) => state.entries);
   const isNoRecall = useAppState((state) => state.noRecallDates.has(session.date));
+  const isLucidAnswer = useAppState(
+    (state) => state.cueAnswerBySessionId.get(session.id) === 'becameLucid',
+  );
   const { setNoRecall } = useAppActions();
   const { trackWrite } = useWrite();
   const linkedEntries = entries.filter(({ sessionId }) => sessionId === session.id);
@@ -37,6 +41,13 @@ export function NightDreamsSection({ session, fromEntryId }: NightDreamsSectionP
       {linkedEntries.map((entry) => (
         <EntryCard key={entry.id} entry={entry} onPress={() => openEntry(entry.id)} />
       ))}
+      {isLucidAnswer && linkedEntries.length > 0 && !linkedEntries.some(({ lucid }) => lucid) && (
+        <Notice
+          icon="flame-outline"
+          title="Which dream was lucid?"
+          message="Open it and switch on Lucid, or write it now, and it will count towards your lucid rate."
+        />
+      )}
       {linkedEntries.length === 0 && (
         <ChoicePill
           role="checkbox"

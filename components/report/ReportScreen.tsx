@@ -14,8 +14,13 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { LoadingState } from '@/components/ui/StateMessage';
 import type { SleepSession } from '@/src/domain/nightRecords';
-import { describeCues, getNightHeadline } from '@/src/domain/nightSummary';
-import { formatDuration, MISSING_VALUE } from '@/src/domain/quantities';
+import {
+  describeCues,
+  END_REASON_LABELS,
+  getNightHeadline,
+  isInterrupted,
+} from '@/src/domain/nightSummary';
+import { formatDuration, formatMinutes, MISSING_VALUE } from '@/src/domain/quantities';
 import { useAppActions, useAppState } from '@/src/hooks/useAppStore';
 import { useToday } from '@/src/hooks/useClock';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
@@ -37,7 +42,7 @@ interface ReportScreenProps {
 
 export function ReportScreen({ session, fromEntryId }: ReportScreenProps) {
   const { loadNightDetail, deleteNight } = useAppActions();
-  const { formatRelativeDate } = useDateFormatters();
+  const { formatRelativeDate, formatTime } = useDateFormatters();
   const today = useToday();
   const result = useSessionData(loadNightDetail, session.id);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -77,6 +82,13 @@ export function ReportScreen({ session, fromEntryId }: ReportScreenProps) {
         </AppText>
         {detail && <AppText color="inkSecondary">{describeCues(session, detail.epochs)}</AppText>}
       </Column>
+      {isInterrupted(session) && (
+        <Notice
+          icon={session.endReason === 'battery' ? 'battery-dead-outline' : 'alert-circle-outline'}
+          title={`${END_REASON_LABELS[session.endReason]} at ${formatTime(session.endAt, session.timeZone)}`}
+          message="That ended the night, so no cue or alarm could play afterwards."
+        />
+      )}
       {session.cuesDisabled && (
         <Notice
           icon="pause-circle-outline"
@@ -99,11 +111,7 @@ export function ReportScreen({ session, fromEntryId }: ReportScreenProps) {
       )}
       {detail && detail.epochs.length > 0 && <TimelineCard session={session} {...detail} />}
       <FigurePair>
-        <FigureCard
-          label="Dream time"
-          value={`${Math.round(session.remMinutes)} min`}
-          color="ember"
-        />
+        <FigureCard label="Dream time" value={formatMinutes(session.remMinutes)} color="ember" />
         <FigureCard
           label="Time to fall asleep"
           value={session.latencyMin === null ? MISSING_VALUE : formatDuration(session.latencyMin)}

@@ -48,7 +48,7 @@ export function StageBand({ epochs, width }: TimelineLayerProps) {
         accessibilityLabel={`Sleep stages: ${totals.join(', ')}`}
         data={points}
         xKey="position"
-        series={[{ yKey: 'level', color: colors.idle, strokeWidth: 0.75 }]}
+        series={[{ yKey: 'level', color: colors.idle, strokeWidth: 0.5 }]}
         yDomain={[0, STAGE_LANES.length]}
         width={width}
         height={PLOT_INSETS.top + STAGES_HEIGHT + PLOT_INSETS.bottom}

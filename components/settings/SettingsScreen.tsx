@@ -15,6 +15,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
 import { settingsSchema } from '@/src/domain/records';
 import { useAppActions, useAppState } from '@/src/hooks/useAppStore';
+import { useIsWatchSupported } from '@/src/hooks/useWatchStatus';
 import { useWrite } from '@/src/hooks/useWrite';
 import type { SettingsChanges } from '@/src/store/types';
 
@@ -25,6 +26,7 @@ const APPEARANCE_LABELS = { automatic: 'Automatic', light: 'Light', dark: 'Dark'
 export function SettingsScreen() {
   const settings = useAppState((state) => state.settings);
   const { updateSettings, deleteAllData } = useAppActions();
+  const isWatchSupported = useIsWatchSupported();
   const { trackWrite } = useWrite();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const saveChanges = (changes: SettingsChanges) => trackWrite(updateSettings(changes));
@@ -37,10 +39,12 @@ export function SettingsScreen() {
       >
         <CuePicker cue={settings} onChange={saveChanges} />
       </Section>
-      <BatteryGuardSection
-        thresholdPct={settings.batteryGuardPct}
-        onChange={(batteryGuardPct) => saveChanges({ batteryGuardPct })}
-      />
+      {isWatchSupported && (
+        <BatteryGuardSection
+          thresholdPct={settings.batteryGuardPct}
+          onChange={(batteryGuardPct) => saveChanges({ batteryGuardPct })}
+        />
+      )}
       <Section
         title="Appearance"
         footnote="Automatic follows your phone by day and is always dark at night."

@@ -42,16 +42,16 @@ export function RealityCheckScreen() {
   const footer = (
     <>
       <Button
-        label="Reality check done"
-        icon="checkmark"
-        onPress={handleDone}
-        isDisabled={isPending}
-      />
-      <Button
         label="Play it again"
         variant="quiet"
         isCompact
         onPress={() => playRhythm(settings)}
+      />
+      <Button
+        label="Reality check done"
+        icon="checkmark"
+        onPress={handleDone}
+        isDisabled={isPending}
       />
     </>
   );

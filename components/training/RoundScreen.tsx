@@ -18,13 +18,13 @@ export function RoundScreen({ cue, onRestart }: { cue: CueSettings; onRestart():
 
   const footer = (
     <>
+      <Button label="End round" variant="quiet" isCompact onPress={() => dispatch('stopped')} />
       <Button
         label="Reality check done"
         icon="checkmark"
         isDisabled={!round.isCheckDue}
         onPress={() => dispatch('checkDone')}
       />
-      <Button label="End round" variant="quiet" isCompact onPress={() => dispatch('stopped')} />
     </>
   );
 

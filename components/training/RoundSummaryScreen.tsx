@@ -15,8 +15,8 @@ export function RoundSummaryScreen({
 }) {
   const footer = (
     <>
-      <Button label="Done" onPress={navigateBack} />
       <Button label="Another round" variant="quiet" isCompact onPress={onRestart} />
+      <Button label="Done" onPress={navigateBack} />
     </>
   );
 

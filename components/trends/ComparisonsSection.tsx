@@ -17,7 +17,10 @@ function createLucidSide(
   return {
     label,
     value,
-    counts: `Lucid on ${lucidNightCount} of ${formatCount(nightCount, 'night')}`,
+    counts:
+      nightCount === 0
+        ? 'No nights yet'
+        : `Lucid on ${lucidNightCount} of ${formatCount(nightCount, 'night')}`,
   };
 }
 

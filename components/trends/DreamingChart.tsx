@@ -1,4 +1,5 @@
 import { LineChart } from 'react-native-chart-kit/v2';
+import { Circle } from 'react-native-svg';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { createChartTheme, FADING_FILL, Y_LABEL_WIDTH } from '@/components/charts/chartTheme';
@@ -31,6 +32,10 @@ export function DreamingChart({ nights }: { nights: readonly Night[] }) {
     }),
   );
   const values = measurements.map(({ minutes }) => minutes);
+  // A night between two unmeasured ones has no line, so it always needs a dot.
+  const isMeasured = (index: number) => typeof points[index]?.minutes === 'number';
+  const hasDot = (index: number) =>
+    values.length <= DOT_MAX_COUNT || !(isMeasured(index - 1) || isMeasured(index + 1));
   const summary = `Dreaming minutes over ${formatCount(values.length, 'night')}: from ${Math.min(...values)} to ${Math.max(...values)}, most recently ${values.at(-1)}`;
 
   return (
@@ -58,8 +63,9 @@ export function DreamingChart({ nights }: { nights: readonly Night[] }) {
             height={HEIGHT}
             theme={CHART_THEME}
             curve="monotone"
-            connectNulls
-            dots={{ visible: values.length <= DOT_MAX_COUNT, fill: DARK_COLORS.ember, radius: 2.5 }}
+            renderDot={({ x, y, dataIndex }) =>
+              hasDot(dataIndex) && <Circle cx={x} cy={y} r={2.5} fill={DARK_COLORS.ember} />
+            }
             showHorizontalGridLines
             labelStrategy="skip"
             labelMinGap={points.length > 7 ? 24 : 4}

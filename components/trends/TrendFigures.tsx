@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { FigureCard, FigurePair } from '@/components/ui/Figure';
 import { Column } from '@/components/ui/Stack';
 import { computeChange } from '@/src/domain/comparisons';
-import { formatCount, formatPercent, MISSING_VALUE } from '@/src/domain/quantities';
+import { formatCount, formatMinutes, formatPercent, MISSING_VALUE } from '@/src/domain/quantities';
 import { computeLucidRate, computeMeanDreamingMinutes, type Night } from '@/src/domain/trends';
 
 interface TrendFiguresProps {
@@ -26,7 +26,7 @@ export function TrendFigures({ current, previous, dayCount }: TrendFiguresProps)
         label="Lucid rate"
         value={formatPercent(lucidRate.value)}
         color="ember"
-        note={`${lucidRate.lucidNightCount} of ${formatCount(lucidRate.nightCount, 'night')} with a dream written`}
+        note={`Lucid on ${lucidRate.lucidNightCount} of ${formatCount(lucidRate.nightCount, 'night')} with a dream`}
       >
         {lucidChange !== null && (
           <Change
@@ -38,8 +38,12 @@ export function TrendFigures({ current, previous, dayCount }: TrendFiguresProps)
       </FigureCard>
       <FigureCard
         label="Dream time"
-        value={dreaming.value === null ? MISSING_VALUE : `${Math.round(dreaming.value)} min`}
-        note={`Average of ${formatCount(dreaming.nightCount, 'night')} with the watch`}
+        value={dreaming.value === null ? MISSING_VALUE : formatMinutes(dreaming.value)}
+        note={
+          dreaming.nightCount === 0
+            ? 'Measured by an Apple Watch'
+            : `Average of ${formatCount(dreaming.nightCount, 'night')} with the watch`
+        }
       >
         {dreamingChange !== null && (
           <Change

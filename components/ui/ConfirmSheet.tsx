@@ -1,8 +1,13 @@
+import { useEffect, useState } from 'react';
+
 import { useWrite } from '@/src/hooks/useWrite';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+
+/** The second tap of a double tap can land on the confirm button, so it starts disabled. */
+const DOUBLE_TAP_TIMEOUT_MS = 600;
 
 interface ConfirmSheetProps {
   title: string;
@@ -22,6 +27,13 @@ export function ConfirmSheet({
   onCancel,
 }: ConfirmSheetProps) {
   const { trackWrite, isPending } = useWrite();
+  const [canConfirm, setCanConfirm] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setCanConfirm(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
     <Sheet
       title={title}
@@ -31,7 +43,7 @@ export function ConfirmSheet({
           <Button
             label={confirmLabel}
             variant="destructive"
-            isDisabled={isPending}
+            isDisabled={isPending || !canConfirm}
             onPress={() => trackWrite(onConfirm())}
           />
           <Button label="Cancel" variant="secondary" onPress={onCancel} />

@@ -20,7 +20,10 @@ async function waitForLayout({ page }: SimulatorDriver) {
   await page.evaluate(async () => {
     // A resize passes through a media query, `onLayout` and a chart redraw, one frame each.
     for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
-    await Promise.allSettled(document.getAnimations().map((animation) => animation.finished));
+    const finiteAnimations = document
+      .getAnimations()
+      .filter(({ effect }) => effect.getTiming().iterations !== Infinity);
+    await Promise.allSettled(finiteAnimations.map(({ finished }) => finished));
   });
 }
 

@@ -43,7 +43,9 @@ export class SimulatorDriver {
     this.sheet = this.phone.getByRole('dialog').last();
     this.watch = page.getByRole('region', { name: 'Watch' });
     this.controls = page.getByRole('complementary', { name: 'Simulator' });
-    this.haptics = page.getByRole('log', { name: 'Haptics played' }).getByText(/” taps/);
+    this.haptics = page
+      .getByRole('log', { name: 'Haptics played' })
+      .getByText(/, (Soft|Medium|Firm)$|^Buzz$/);
   }
 
   /** Opens a fresh install with the simulated clock paused at `localTime`. */
@@ -65,7 +67,7 @@ export class SimulatorDriver {
 
   async completeOnboarding() {
     await this.pressButton('I understand and accept');
-    await this.pressButton(/^(Allow heart rate and motion|Continue)$/);
+    await this.pressButton('Allow heart rate and motion');
     await this.pressButton('Allow notifications');
     await this.pressButton('Get started');
     await expect(getButton(this.phone, 'Train now')).toBeVisible();

@@ -30,7 +30,9 @@ export interface DateFormatters {
   /** A compact label for a whole hour on a time axis. */
   formatHour(at: number, timeZone: TimeZone): string;
   formatDate(date: CalendarDate, style: DateStyle): string;
-  /** "Today", "Yesterday", or the date, with its year if that differs from `today`'s. */
+  /** Includes the year if it differs from `today`'s. */
+  formatListDate(date: CalendarDate, today: CalendarDate): string;
+  /** "Today", "Yesterday", or the result of `formatListDate`. */
   formatRelativeDate(date: CalendarDate, today: CalendarDate): string;
   formatWeekday(weekday: number, style: 'weekday' | 'weekdayShort' | 'weekdayInitial'): string;
 }
@@ -55,7 +57,13 @@ export function createDateFormatters(region: RegionSettings): DateFormatters {
     return style === 'time' ? text.replace(' ', '\u00A0') : text;
   }
 
+  function formatListDate(date: CalendarDate, today: CalendarDate): string {
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    return formatLocalMs(Date.parse(date), isCurrentYear ? 'medium' : 'withYear');
+  }
+
   return {
+    formatListDate,
     orderedWeekdays: Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7),
     formatTimeOfDay: (time) => formatLocalMs(Date.parse(`2023-01-01T${time}:00Z`), 'time'),
     formatTime: (at, timeZone) => formatLocalMs(at + getUtcOffsetMs(timeZone, at), 'time'),
@@ -66,8 +74,7 @@ export function createDateFormatters(region: RegionSettings): DateFormatters {
     formatRelativeDate(date, today) {
       if (date === today) return 'Today';
       if (Date.parse(today) - Date.parse(date) === DAY_MS) return 'Yesterday';
-      const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-      return formatLocalMs(Date.parse(date), isCurrentYear ? 'medium' : 'withYear');
+      return formatListDate(date, today);
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { EndReason, Epoch, SleepSession } from './nightRecords';
-import { formatCount, formatDuration } from './quantities';
+import { formatCount, formatMinutes } from './quantities';
 import { EPOCH_MS } from './time';
 
 export const END_REASON_LABELS: Record<EndReason, string> = {
@@ -8,8 +8,6 @@ export const END_REASON_LABELS: Record<EndReason, string> = {
   battery: 'Battery ran low',
   error: 'Sensing was interrupted',
 };
-
-const HEADLINE_STEP_MIN = 5;
 
 const NO_CUE_EXPLANATIONS = {
   offWrist: 'the watch found little or no pulse, so it was probably loose or off your wrist',
@@ -41,9 +39,7 @@ function describeAwakenings({ cueCount, awakenings }: SleepSession): string {
 export function getNightHeadline(session: SleepSession): string {
   if (session.sleepMinutes === 0) return 'No sleep detected';
   if (session.remMinutes === 0) return 'No dreaming detected';
-  const roundedMin = Math.round(session.remMinutes / HEADLINE_STEP_MIN) * HEADLINE_STEP_MIN;
-  if (roundedMin === 0) return 'Very little dreaming detected';
-  return `You dreamed for about ${formatDuration(roundedMin)}`;
+  return `You dreamed for about ${formatMinutes(session.remMinutes)}`;
 }
 
 /** One sentence: how the cues went, or why none played. */
@@ -52,4 +48,9 @@ export function describeCues(session: SleepSession, epochs: readonly Epoch[]): s
     return `No cue played because ${NO_CUE_EXPLANATIONS[findNoCueReason(session, epochs)]}.`;
   }
   return `Your watch played ${formatCount(session.cueCount, 'cue')}, and ${describeAwakenings(session)}.`;
+}
+
+/** True if the watch stopped before the wake time without being asked to. */
+export function isInterrupted({ endReason, endAt, wakeAt }: SleepSession): boolean {
+  return (endReason === 'battery' || endReason === 'error') && endAt < wakeAt;
 }

@@ -3,12 +3,17 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Dreaming time is always shown in minutes, so that nights compare at a glance. */
+export function formatMinutes(durationMin: number): string {
+  return `${Math.round(durationMin)}\u00A0min`;
+}
+
 /** For example "45 min" or "7 h 20 min". No-break spaces keep it on one line. */
 export function formatDuration(durationMin: number): string {
   const roundedMin = Math.round(durationMin);
   const hours = Math.floor(roundedMin / 60);
   const minutes = roundedMin % 60;
-  if (hours === 0) return `${minutes}\u00A0min`;
+  if (hours === 0) return formatMinutes(minutes);
   return minutes === 0 ? `${hours}\u00A0h` : `${hours}\u00A0h\u00A0${minutes}\u00A0min`;
 }
 

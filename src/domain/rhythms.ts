@@ -71,3 +71,8 @@ export function formatRhythm(rhythm: Rhythm): string {
 export function formatStrength(strength: Strength): string {
   return `${strength} · ${STRENGTH_DEFINITIONS[strength].name}`;
 }
+
+/** For example "Heartbeat, Medium". */
+export function formatCue({ rhythm, strength }: { rhythm: Rhythm; strength: Strength }): string {
+  return `${RHYTHM_DEFINITIONS[rhythm].name}, ${STRENGTH_DEFINITIONS[strength].name}`;
+}

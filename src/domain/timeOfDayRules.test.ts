@@ -1,4 +1,11 @@
-import { chooseNextStep, isNighttime } from './timeOfDayRules';
+import { createSession } from '@/dev/storage/recordFactories';
+
+import {
+  chooseNextStep,
+  isDaytimeSleep,
+  isNighttime,
+  isPlanUnusableAtBedtime,
+} from './timeOfDayRules';
 
 function getLocalInstant(time) {
   return new Date(`2027-01-11T${time}`).getTime();
@@ -32,4 +39,24 @@ test.each([
   ['07:00', false],
 ])('%s is nighttime: %s', (time, expected) => {
   expect(isNighttime(getLocalInstant(time))).toBe(expected);
+});
+
+test.each([
+  ['23:00', '16:15', true],
+  ['23:00', '07:00', false],
+  ['12:00', '07:00', false],
+])('at %s a plan that wakes at %s is flagged: %s', (time, wakeTime, expected) => {
+  expect(isPlanUnusableAtBedtime({ wakeTime, wbtbEnabled: false }, getLocalInstant(time))).toBe(
+    expected,
+  );
+});
+
+test.each([
+  ['13:00', true],
+  ['23:00', false],
+  ['02:00', false],
+])('sleep from %s is daytime sleep: %s', (time, expected) => {
+  expect(isDaytimeSleep(createSession({ startAt: Date.parse(`2027-01-11T${time}Z`) }))).toBe(
+    expected,
+  );
 });

@@ -1,5 +1,7 @@
-import { toCalendarDate } from './calendar';
-import { type CalendarDate, HOUR_MS } from './time';
+import { getLocalTimeZone, toCalendarDate } from './calendar';
+import type { SleepSession } from './nightRecords';
+import { type PlanTimes, resolveNightSchedule } from './nightSchedule';
+import { type CalendarDate, getTimeOfDay, HOUR_MS, parseTimeOfDay } from './time';
 
 // The hours of the local day at which the app's appearance and Home's suggestion change.
 const NIGHT_WAKING_START_HOUR = 2;
@@ -28,6 +30,17 @@ export function getGreeting(now: number): string {
 /** True from the arrival of this morning's report until the evening, when the next night matters more. */
 export function isReportCurrent(now: number, nightDate: CalendarDate | undefined): boolean {
   return nightDate === toCalendarDate(now) && new Date(now).getHours() < EVENING_START_HOUR;
+}
+
+/** True late in the evening if the watch would refuse to start `plan`, for example one left from a nap. */
+export function isPlanUnusableAtBedtime(plan: PlanTimes, now: number): boolean {
+  const isBedtime = new Date(now).getHours() >= DARK_START_HOUR;
+  return isBedtime && !resolveNightSchedule(plan, now, getLocalTimeZone(now)).isWakeTimeValid;
+}
+
+export function isDaytimeSleep({ startAt, timeZone }: SleepSession): boolean {
+  const { hour } = parseTimeOfDay(getTimeOfDay(startAt, timeZone));
+  return hour >= DARK_END_HOUR && hour < EVENING_START_HOUR;
 }
 
 export type NextStep = 'createEntry' | 'train' | 'plan' | 'rehearse';

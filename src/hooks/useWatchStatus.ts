@@ -12,6 +12,7 @@ const UNREADABLE_STATUS: WatchStatus = {
   state: 'missing',
   missingReason: null,
   planDelivery: 'none',
+  runningPlanId: null,
   lastMessageAt: null,
   isErasePending: false,
 };
@@ -36,4 +37,9 @@ export function useWatchStatus(): WatchStatus | null {
   }, [isForeground, watchLink]);
 
   return status;
+}
+
+/** False on a phone that cannot pair with an Apple Watch. */
+export function useIsWatchSupported(): boolean {
+  return useWatchStatus()?.missingReason !== 'unsupported';
 }
