@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -44,7 +45,8 @@ export function FormTextField<Values extends FieldValues>({
       <TextField
         ref={ref}
         text={value}
-        onChangeText={onChange}
+        // The form's value changes at once; the renders that depend on it do not delay the keystroke.
+        onChangeText={(text) => startTransition(() => void onChange(text))}
         isInvalid={error !== undefined}
         {...fieldProps}
       />

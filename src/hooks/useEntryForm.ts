@@ -30,7 +30,11 @@ export function useEntryForm(baseline: EntryDraft, draft: EntryDraft | undefined
 
   useEffect(
     () =>
-      subscribe({ formState: { values: true }, callback: ({ values }) => void storeDraft(values) }),
+      subscribe({
+        formState: { values: true },
+        // The write runs in the next task, outside the keystroke. Unmounting must not cancel it.
+        callback: ({ values }) => setTimeout(() => storeDraft(values)),
+      }),
     [subscribe],
   );
 
