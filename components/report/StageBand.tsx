@@ -18,25 +18,21 @@ import {
 } from './timelineLayout';
 
 const BLOCK_HEIGHT = 14;
-const BLOCK_MIN_WIDTH = 1.25;
+const BLOCK_MIN_WIDTH = 0.75;
 /** The fraction of a lane's height above a block's centre, which leaves room for the lane's label. */
 const BLOCK_CENTER_FRACTION = 0.7;
 
-/** A step line through the stages, with a block on each run. */
+/** A line chart with no line, whose marker at the start of each run is a block as wide as the run. */
 export function StageBand({ epochs, width }: TimelineLayerProps) {
   const colors = useColors();
-  const points = groupStageRuns(epochs).flatMap(({ stage, startIndex, endIndex }) => {
-    const level = stage && STAGE_LANES.length - STAGE_LANES.indexOf(stage) - BLOCK_CENTER_FRACTION;
-    const blockWidth = ((endIndex - startIndex) / epochs.length) * getPlotWidth(width);
-    return [
-      {
-        position: startIndex / epochs.length,
-        level,
-        block: stage && { stage, width: Math.max(blockWidth, BLOCK_MIN_WIDTH) },
-      },
-      { position: endIndex / epochs.length, level, block: null },
-    ];
-  });
+  const runs = groupStageRuns(epochs);
+  // The point after the last run extends the x axis to the end of the night.
+  const points = [...runs, { stage: null, startIndex: epochs.length }].map(
+    ({ stage, startIndex }) => ({
+      position: startIndex / epochs.length,
+      level: stage && STAGE_LANES.length - STAGE_LANES.indexOf(stage) - BLOCK_CENTER_FRACTION,
+    }),
+  );
   const totals = STAGE_LANES.map((stage) => {
     const epochCount = epochs.filter((epoch) => epoch.stage === stage).length;
     return `${STAGE_LABELS[stage]} ${formatDuration((epochCount * EPOCH_MS) / MINUTE_MS)}`;
@@ -48,7 +44,7 @@ export function StageBand({ epochs, width }: TimelineLayerProps) {
         accessibilityLabel={`Sleep stages: ${totals.join(', ')}`}
         data={points}
         xKey="position"
-        series={[{ yKey: 'level', color: colors.idle, strokeWidth: 0.5 }]}
+        series={[{ yKey: 'level', strokeWidth: 0 }]}
         yDomain={[0, STAGE_LANES.length]}
         width={width}
         height={PLOT_INSETS.top + STAGES_HEIGHT + PLOT_INSETS.bottom}
@@ -59,16 +55,20 @@ export function StageBand({ epochs, width }: TimelineLayerProps) {
         formatXLabel={() => ''}
         formatYLabel={() => ''}
         renderDot={({ x, y, dataIndex }) => {
-          const { block } = points[dataIndex];
+          const { stage, startIndex, endIndex } = runs[dataIndex];
+          const blockWidth = Math.max(
+            ((endIndex - startIndex) / epochs.length) * getPlotWidth(width),
+            BLOCK_MIN_WIDTH,
+          );
           return (
-            block && (
+            stage && (
               <Rect
                 x={x}
                 y={y - BLOCK_HEIGHT / 2}
-                width={block.width}
+                width={blockWidth}
                 height={BLOCK_HEIGHT}
-                rx={Math.min(3, block.width / 2)}
-                fill={colors.stages[block.stage]}
+                rx={Math.min(2, blockWidth / 4)}
+                fill={colors.stages[stage]}
               />
             )
           );

@@ -58,7 +58,12 @@ function getCycleSegments(cycleIndex: number, profile: SleepProfile): [Stage, nu
   ];
 }
 
-function generateStages(epochCount: number, profile: SleepProfile, random: Random): Stage[] {
+export function generateStages(
+  epochCount: number,
+  profileName: keyof typeof SLEEP_PROFILES,
+  random: Random,
+): Stage[] {
+  const profile = SLEEP_PROFILES[profileName];
   const stages: Stage[] = [];
   const appendSegment = ([stage, meanMin]: [Stage, number]) => {
     const length = Math.round((meanMin * random.sampleUniform(0.8, 1.2) * MINUTE_MS) / EPOCH_MS);
@@ -108,6 +113,6 @@ interface GenerateRecordingOptions {
 export function generateRecording(options: GenerateRecordingOptions): LabeledRecording {
   const { seed, durationMs, profile = 'typical' } = options;
   const epochCount = Math.ceil(durationMs / EPOCH_MS);
-  const stages = generateStages(epochCount, SLEEP_PROFILES[profile], createRandom(seed));
+  const stages = generateStages(epochCount, profile, createRandom(seed));
   return { rows: generateRows(stages, createRandom(seed + 1)), stages };
 }

@@ -81,7 +81,7 @@ function sampleNight(
 }
 
 function sampleLucidity(random: Random, night: SampleNight | null): Lucidity {
-  if (night?.cues.length && random.sampleBoolean(0.18)) return 'cued';
+  if (night?.cues.length && random.sampleBoolean(0.22)) return 'cued';
   return random.sampleBoolean(0.07) ? 'spontaneous' : 'none';
 }
 

@@ -1,15 +1,22 @@
+import { generateStages } from '@/dev/recordings/generateRecording';
 import { encodeEpochs } from '@/src/domain/epochColumns';
 import type { Epoch, NightResult, SleepSession, Stage } from '@/src/domain/nightRecords';
 import type { Strength } from '@/src/domain/rhythms';
 import { EPOCH_MS } from '@/src/domain/time';
 import type { NewPlan } from '@/src/store/planOperations';
-import { closeResponseWindow, type Cue, evaluateCue, isCueDue } from '@/watch/night/cueGate';
+import {
+  closeResponseWindow,
+  type Cue,
+  evaluateCue,
+  isCueDue,
+  MIN_DREAMING_EPOCH_COUNT,
+} from '@/watch/night/cueGate';
 import { buildCueEvents, computeSessionTotals } from '@/watch/night/nightResult';
 
 import { generateNightOutline, type NightOptions, type NightTimes } from './nightOutline';
 import type { Random } from './random';
 import { createSampleId } from './sampleIds';
-import { createEpochGenerator, generateStages } from './sleepSignals';
+import { createEpochGenerator } from './sleepSignals';
 
 export interface SampleNight extends Pick<NightResult, 'session' | 'epochs' | 'cues'> {
   plan: NewPlan;
@@ -27,7 +34,17 @@ function generateUncuedStages(
   times: NightTimes,
 ): (Stage | null)[] {
   const epochCount = getEpochIndex(times, times.endAt);
-  const stages: (Stage | null)[] = generateStages(random, epochCount, kind === 'fragmentedRem');
+  const stages: (Stage | null)[] = generateStages(
+    epochCount,
+    kind === 'fragmentedRem' ? 'restless' : 'typical',
+    random,
+  );
+  if (kind === 'fragmentedRem') {
+    // Keeps every run shorter than a cue requires.
+    for (let index = 0; index < epochCount; index += MIN_DREAMING_EPOCH_COUNT) {
+      if (stages[index] === 'rem') stages[index] = 'light';
+    }
+  }
   if (kind === 'sensorGap') {
     const gapIndex = random.sampleInteger(120, epochCount - 200);
     stages.fill(null, gapIndex, gapIndex + random.sampleInteger(24, 90));

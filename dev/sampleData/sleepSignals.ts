@@ -1,9 +1,6 @@
 import type { Epoch, Stage } from '@/src/domain/nightRecords';
-import { EPOCH_MS, MINUTE_MS } from '@/src/domain/time';
 
 import type { Random } from './random';
-
-const EPOCHS_PER_MINUTE = MINUTE_MS / EPOCH_MS;
 
 const STAGE_SIGNALS: Record<
   Stage,
@@ -16,39 +13,6 @@ const STAGE_SIGNALS: Record<
 };
 const CIRCADIAN_DIP_BPM = 5;
 const HEART_RATE_SMOOTHING = 0.25;
-
-/** Cycles of about 90 minutes, in which deep sleep shortens and REM lengthens. */
-export function generateStages(
-  random: Random,
-  epochCount: number,
-  isRemFragmented: boolean,
-): Stage[] {
-  const stages: Stage[] = [];
-  function appendStage(stage: Stage, minMinutes: number, maxMinutes: number): void {
-    const length = Math.round(random.sampleUniform(minMinutes, maxMinutes) * EPOCHS_PER_MINUTE);
-    for (let index = 0; index < length; index += 1) stages.push(stage);
-  }
-
-  appendStage('wake', 5, 26);
-  for (let cycleIndex = 0; stages.length < epochCount; cycleIndex += 1) {
-    const deepMinutes = Math.max(0, 38 - 12 * cycleIndex);
-    const remMinutes = Math.min(32, 10 + 7 * cycleIndex);
-    appendStage('light', 14, 28);
-    appendStage('deep', 0.7 * deepMinutes, 1.2 * deepMinutes);
-    appendStage('light', 18, 36);
-    if (isRemFragmented) {
-      // Each run is shorter than the five epochs that a cue requires.
-      for (let runIndex = 0; runIndex < remMinutes / 4; runIndex += 1) {
-        appendStage('rem', 1.5, 2);
-        appendStage('light', 1, 3);
-      }
-    } else {
-      appendStage('rem', 0.6 * remMinutes, 1.3 * remMinutes);
-    }
-    if (random.sampleBoolean(0.5)) appendStage('wake', 0.5, 4);
-  }
-  return stages.slice(0, epochCount);
-}
 
 /** Returns a function that generates consecutive epochs. `nightFraction` runs from 0 to 1. */
 export function createEpochGenerator(random: Random) {
