@@ -8,57 +8,62 @@ import type { JournalFilter } from '@/src/domain/journalSearch';
 import { useRankedSigns } from '@/src/hooks/useRankedSigns';
 import { PAGE_PADDING } from '@/src/theme/metrics';
 
-interface JournalFiltersProps {
-  filter: JournalFilter;
-  onChange(filter: JournalFilter): void;
+interface JournalFiltersProps extends JournalFilter {
+  onChange(changes: Partial<JournalFilter>): void;
 }
 
-export function JournalFilters({ filter, onChange }: JournalFiltersProps) {
-  const rankedSigns = useRankedSigns();
+export function JournalFilters({ query, isLucidOnly, signIds, onChange }: JournalFiltersProps) {
   return (
     <Column gap={6}>
       <TextField
         label="Search dreams"
         placeholder="Search dreams"
-        text={filter.query}
-        onChangeText={(query) => onChange({ ...filter, query })}
+        text={query}
+        onChangeText={(text) => onChange({ query: text })}
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="always"
         returnKeyType="search"
         style={styles.search}
       />
-      <FlatList
-        horizontal
-        data={rankedSigns}
-        initialNumToRender={5}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-
-        contentContainerStyle={styles.pillsContent}
-        ListHeaderComponent={
-          <ChoicePill
-            role="checkbox"
-            label="Lucid"
-            icon="flame"
-            isSelected={filter.isLucidOnly}
-            onPress={() => onChange({ ...filter, isLucidOnly: !filter.isLucidOnly })}
-          />
-        }
-        renderItem={({ item: sign }) => (
-          <ChoicePill
-            role="checkbox"
-            label={sign.name}
-            isSelected={filter.signIds.includes(sign.id)}
-            onPress={() => onChange({ ...filter, signIds: toggleItem(filter.signIds, sign.id) })}
-          />
-        )}
-      />
+      <FilterPills isLucidOnly={isLucidOnly} signIds={signIds} onChange={onChange} />
     </Column>
+  );
+}
+
+function FilterPills({ isLucidOnly, signIds, onChange }: Omit<JournalFiltersProps, 'query'>) {
+  const rankedSigns = useRankedSigns();
+  return (
+    <FlatList
+      horizontal
+      data={rankedSigns}
+      initialNumToRender={4}
+      windowSize={3}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.pills}
+      ListHeaderComponent={
+        <ChoicePill
+          role="checkbox"
+          label="Lucid"
+          icon="flame"
+          isSelected={isLucidOnly}
+          onPress={() => onChange({ isLucidOnly: !isLucidOnly })}
+        />
+      }
+      renderItem={({ item: sign }) => (
+        <ChoicePill
+          role="checkbox"
+          label={sign.name}
+          isSelected={signIds.includes(sign.id)}
+          onPress={() => onChange({ signIds: toggleItem(signIds, sign.id) })}
+        />
+      )}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: PAGE_PADDING },
-  pillsContent: { gap: 6, paddingHorizontal: PAGE_PADDING },
+  pills: { gap: 6, paddingHorizontal: PAGE_PADDING },
 });

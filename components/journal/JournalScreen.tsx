@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListScreen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { EMPTY_FILTER, filterEntries } from '@/src/domain/journalSearch';
+import { EMPTY_FILTER, filterEntries, type JournalFilter } from '@/src/domain/journalSearch';
 import { formatCount } from '@/src/domain/quantities';
 import { useAppState, useIsHistoryReady } from '@/src/hooks/useAppStore';
 import { useSearchIndexing } from '@/src/hooks/useSearchIndexing';
@@ -23,6 +23,8 @@ export function JournalScreen() {
   const signIdsByEntryId = useAppState((state) => state.signIdsByEntryId);
   const isHistoryReady = useIsHistoryReady();
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const updateFilter = (changes: Partial<JournalFilter>) =>
+    setFilter((current) => ({ ...current, ...changes }));
   const deferredFilter = useDeferredValue(filter);
   useSearchIndexing(entries);
 
@@ -47,7 +49,7 @@ export function JournalScreen() {
               />
             }
           />
-          {entries.length > 0 && <JournalFilters filter={filter} onChange={setFilter} />}
+          {entries.length > 0 && <JournalFilters {...filter} onChange={updateFilter} />}
         </>
       }
       listKey={JSON.stringify(deferredFilter)}

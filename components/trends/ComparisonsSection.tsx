@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { Section } from '@/components/ui/Section';
 import {
   compareLucidRates,
@@ -24,7 +26,9 @@ function createLucidSide(
   };
 }
 
-export function ComparisonsSection({ nights }: { nights: readonly Night[] }) {
+export function ComparisonsSection(props: { nights: readonly Night[] }) {
+  // This section is off screen when the range changes, so it updates after the rest.
+  const nights = useDeferredValue(props.nights);
   const byCues = compareLucidRates(nights, ({ cueCount }) => cueCount > 0);
   const byWbtb = compareLucidRates(nights, ({ wbtbInterval }) => wbtbInterval !== null);
   const awakeningSides = computeAwakeningRates(nights).map((rate) => ({

@@ -28,8 +28,8 @@ export function TopSignsSection({ nights }: { nights: readonly Night[] }) {
           />
         ) : (
           <RowGroup>
-            {topSigns.map((sign) => (
-              <SignRow key={sign.id} sign={sign} />
+            {topSigns.map((sign, rank) => (
+              <SignRow key={rank} sign={sign} />
             ))}
           </RowGroup>
         )}
