@@ -1,6 +1,7 @@
-import { useDeferredValue, useRef } from 'react';
+import { useRef } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/components/ui/AppText';
 import { ChoicePill } from '@/components/ui/ChoicePill';
@@ -11,10 +12,26 @@ import { TextField } from '@/components/ui/TextField';
 import { toggleItem } from '@/src/domain/collections';
 import { addSignName } from '@/src/domain/entryDrafts';
 import { type EntryFormValues, optionalSignNameSchema } from '@/src/domain/inputRules';
+import { findSignsInText } from '@/src/domain/journalSearch';
 import { suggestSignNames } from '@/src/domain/signSuggestions';
+import { useAppState } from '@/src/hooks/useAppStore';
 import { useRankedSigns } from '@/src/hooks/useRankedSigns';
 
+/** Follows the dream's text, and re-renders the picker only when the signs in it change. */
 export function SignsField({ control }: { control: Control<EntryFormValues> }) {
+  const text = useWatch({ control, name: ['title', 'body'] }).join('\n');
+  const signIdsInText = useAppState(
+    useShallow((state) => findSignsInText(state.signs, text).map(({ id }) => id)),
+  );
+  return <SignPicker control={control} signIdsInText={signIdsInText} />;
+}
+
+interface SignPickerProps {
+  control: Control<EntryFormValues>;
+  signIdsInText: readonly string[];
+}
+
+function SignPicker({ control, signIdsInText }: SignPickerProps) {
   const inputRef = useRef<TextInput>(null);
   const rankedSigns = useRankedSigns();
   const {
@@ -23,9 +40,12 @@ export function SignsField({ control }: { control: Control<EntryFormValues> }) {
   const {
     field: { value: query, onChange: setQuery, ref: registerInput },
   } = useController({ control, name: 'pendingSignName' });
-  const text = useDeferredValue(useWatch({ control, name: ['title', 'body'] }).join('\n'));
 
-  const { mentionedNames, otherNames } = suggestSignNames(rankedSigns, { signNames, text, query });
+  const { mentionedNames, otherNames } = suggestSignNames(rankedSigns, {
+    signNames,
+    signIdsInText,
+    query,
+  });
   const errorMessage = optionalSignNameSchema.safeParse(query).error?.issues[0].message;
   const toggleSign = (name: string) => setSignNames(toggleItem(signNames, name));
 

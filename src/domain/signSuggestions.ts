@@ -1,5 +1,5 @@
 import { hasSignName } from './entryDrafts';
-import { filterSignsByName, findSignsInText } from './journalSearch';
+import { filterSignsByName } from './journalSearch';
 import type { DreamSign } from './records';
 
 const OTHER_SIGN_MAX_COUNT = 6;
@@ -7,19 +7,19 @@ const OTHER_SIGN_MAX_COUNT = 6;
 interface EditorContents {
   /** The signs already on the entry. */
   signNames: readonly string[];
-  text: string;
+  signIdsInText: readonly string[];
   query: string;
 }
 
-/** Returns the unused signs that `text` mentions, and the most frequent others that match `query`. */
+/** Returns the unused signs that the text mentions, and the most frequent others that match `query`. */
 export function suggestSignNames(
   rankedSigns: readonly DreamSign[],
-  { signNames, text, query }: EditorContents,
+  { signNames, signIdsInText, query }: EditorContents,
 ): { mentionedNames: string[]; otherNames: string[] } {
   const unusedSigns = rankedSigns.filter(({ name }) => !hasSignName(signNames, name));
-  const mentionedSigns = findSignsInText(unusedSigns, text);
+  const mentionedSigns = unusedSigns.filter(({ id }) => signIdsInText.includes(id));
   const otherSigns = filterSignsByName(unusedSigns, query).filter(
-    (sign) => !mentionedSigns.includes(sign),
+    ({ id }) => !signIdsInText.includes(id),
   );
   return {
     mentionedNames: mentionedSigns.map(({ name }) => name),
