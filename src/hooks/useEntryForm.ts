@@ -32,8 +32,8 @@ export function useEntryForm(baseline: EntryDraft, draft: EntryDraft | undefined
     () =>
       subscribe({
         formState: { values: true },
-        // The write runs in the next task, outside the keystroke. Unmounting must not cancel it.
-        callback: ({ values }) => setTimeout(() => storeDraft(values)),
+        // Any delay here, even one timer, could lose the last keystroke when the app is closed.
+        callback: ({ values }) => void storeDraft(values),
       }),
     [subscribe],
   );
