@@ -6,12 +6,7 @@ const MAX_PLAY_INTERVAL_MS = 90_000;
 
 /** Adds a daily reminder that is due five minutes after the simulated launch time. */
 async function addReminder(app: SimulatorDriver) {
-  await app.pressButton('Reminders');
-  await app.pressButton('New reminder');
-  await app.pickValue(/^Time/, '23:05');
-  await app.getField('Label').fill('Look at your hands');
-  await app.pressSheetButton('Save reminder');
-  await app.expectText('Look at your hands · Every day');
+  await app.addReminder('23:05', 'Look at your hands');
 }
 
 async function startRound(app: SimulatorDriver) {

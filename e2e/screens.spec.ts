@@ -1,6 +1,6 @@
 import { auditScreen } from './support/auditScreen';
-import { test } from './support/fixtures';
-import type { SimulatorDriver } from './support/simulatorDriver';
+import { expect, test } from './support/fixtures';
+import { getButton, type SimulatorDriver } from './support/simulatorDriver';
 import {
   failAppWrites,
   overwriteKeyAndRelaunch,
@@ -94,8 +94,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await auditPushedScreen(app, 'Disclaimer', 'disclaimer', 'not a medical device');
       await auditPushedScreen(app, 'Credits', 'credits', 'PhysioNet');
       await app.pressButton('Delete all data');
+      await expect(getButton(app.sheet, 'Delete everything')).toBeEnabled();
       await auditScreen(app, 'delete-all', 'can’t be undone');
-      await app.page.goto('/reality-check');
+      await app.pressSheetButton('Cancel');
+      await app.openRealityCheck('20:05');
       await auditScreen(app, 'reality-check', 'Is this a dream?');
     });
 

@@ -156,7 +156,8 @@ test('a week of practice', async ({ app }) => {
 
   await test.step('night 7: a cue noticed in the dream, then a reality check by day', async () => {
     await liveCuedNight(app, 'In my dream', { body: 'Knocking on a boat', signs: ['water'] });
-    await app.page.goto('/reality-check');
+    await app.pressButton('Back');
+    await app.openRealityCheck('08:05');
     await app.pressButton('Reality check done');
   });
 

@@ -194,6 +194,24 @@ export class SimulatorDriver {
     await this.saveDream(dream);
   }
 
+  /** Adds a daily reminder and stays on the Reminders screen. */
+  async addReminder(time: string, label: string) {
+    await this.pressButton('Reminders');
+    await this.pressButton('New reminder');
+    await this.pickValue(/^Time/, time);
+    await this.getField('Label').fill(label);
+    await this.pressSheetButton('Save reminder');
+    await this.expectText(`${label} · Every day`);
+  }
+
+  /** Opens the reality check by tapping a reminder for `time`, which must be within ten minutes. */
+  async openRealityCheck(time: string) {
+    await this.addReminder(time, 'Check');
+    await this.pressButton('Back');
+    await this.pressControl('+10 min');
+    await this.pressButton('Notification: Check');
+  }
+
   /** Returns the app's own stored keys with their values. */
   readAppStorage(): Promise<Record<string, string>> {
     return this.page.evaluate(() =>
