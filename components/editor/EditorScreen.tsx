@@ -19,6 +19,7 @@ import { useEntryForm } from '@/src/hooks/useEntryForm';
 import { useLeaveGuard } from '@/src/hooks/useScreenLifecycle';
 import { useSetToast } from '@/src/hooks/useToast';
 import { navigateBack } from '@/src/navigation/navigateBack';
+import { isFulfilled } from '@/src/store/promises';
 
 import { DetailFields, LucidField } from './DetailFields';
 import { LinkedNightSection } from './LinkedNightSection';
@@ -49,8 +50,8 @@ export function EditorScreen({ baseline, draft, isNew, fromSessionId }: EditorSc
 
   const handleSave = handleSubmit(async (values) => {
     setSaveStatus('saving');
-    const [result] = await Promise.allSettled([saveEntry(convertFormToDraft(values))]);
-    if (result.status === 'rejected') {
+    const isSaved = await isFulfilled(saveEntry(convertFormToDraft(values)));
+    if (!isSaved) {
       // Shown in the footer, because a toast would cover the text.
       setSaveStatus('failed');
       return;

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { areDraftsEqual, convertFormToDraft } from '@/src/domain/entryDrafts';
 import { createEntryFormSchema, type EntryFormValues } from '@/src/domain/inputRules';
 import type { EntryDraft } from '@/src/domain/records';
+import { isFulfilled } from '@/src/store/promises';
 
 import { useAppActions } from './useAppStore';
 import { useToday } from './useClock';
@@ -24,8 +25,8 @@ export function useEntryForm(baseline: EntryDraft, draft: EntryDraft | undefined
     const write = areDraftsEqual(currentDraft, baseline)
       ? discardDraft(baseline.id)
       : saveDraft(currentDraft);
-    const [result] = await Promise.allSettled([write]);
-    setHasAutosaveFailed(result.status === 'rejected');
+    const isStored = await isFulfilled(write);
+    setHasAutosaveFailed(!isStored);
   });
 
   useEffect(

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { isFulfilled } from '@/src/store/promises';
+
 import { useSetToast } from './useToast';
 
 const DEFAULT_FAILURE_TEXT =
@@ -23,10 +25,10 @@ export function useWrite(): WriteTracker {
   async function trackWrite(write: Promise<unknown>, messages: WriteMessages = {}) {
     const { successText, failureText = DEFAULT_FAILURE_TEXT } = messages;
     setIsPending(true);
-    const [result] = await Promise.allSettled([write]);
+    const hasSucceeded = await isFulfilled(write);
     setIsPending(false);
 
-    if (result.status === 'rejected') {
+    if (!hasSucceeded) {
       setToast({ tone: 'error', text: failureText });
       return false;
     }
