@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { EntryFormValues } from './inputRules';
 import { VIVIDNESS_DEFAULT } from './limits';
 import { type DreamSign, type EntryDraft, entryDraftSchema, type JournalEntry } from './records';
@@ -29,7 +31,7 @@ export function createDraftFromEntry(entry: JournalEntry, signNames: string[]): 
 }
 
 export function areDraftsEqual(left: EntryDraft, right: EntryDraft): boolean {
-  return DRAFT_KEYS.every((key) => JSON.stringify(left[key]) === JSON.stringify(right[key]));
+  return DRAFT_KEYS.every((key) => shallow(left[key], right[key]));
 }
 
 export function hasSignName(signNames: readonly string[], name: string): boolean {

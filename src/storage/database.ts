@@ -108,6 +108,10 @@ export async function loadHistory(database: Database, onTableLoad?: () => void):
   }
 }
 
+export function hasDatedRowChanges({ tables }: Database): boolean {
+  return listTables(tables).some((table) => table.definition.getDate && table.hasChanges());
+}
+
 /** Updates the `pageDates` index. A stale index only postpones a page to the history load. */
 export async function savePageDates({ tables }: Database): Promise<void> {
   const changedPageDates = listTables(tables)

@@ -106,6 +106,10 @@ export class Table<Row> {
     return this.rowIndex.changedRowById;
   }
 
+  hasChanges(): boolean {
+    return this.getChanges().size > 0;
+  }
+
   clearChanges(): void {
     this.rowIndex.changedRowById.clear();
   }
@@ -158,8 +162,9 @@ export class Table<Row> {
 
     const page = copyPage(this.getPage(pageIndex));
     page.rowById.set(id, row);
-    if (serializePage(page).length <= PAGE_MAX_LENGTH) {
-      await this.writePage(pageIndex, page);
+    const json = serializePage(page);
+    if (json.length <= PAGE_MAX_LENGTH) {
+      await this.writePage(pageIndex, page, json);
     } else {
       await this.appendRows([row]);
       await this.removeFromPage(pageIndex, [id]);
@@ -193,10 +198,14 @@ export class Table<Row> {
     await this.writePage(pageIndex, page);
   }
 
-  private async writePage(pageIndex: number, page: Page<Row>): Promise<void> {
+  private async writePage(
+    pageIndex: number,
+    page: Page<Row>,
+    json = serializePage(page),
+  ): Promise<void> {
     const key = getPageKey(this.name, pageIndex);
     if (isPageEmpty(page)) await this.keyValueStore.removeItem(key);
-    else await this.keyValueStore.setItem(key, serializePage(page));
+    else await this.keyValueStore.setItem(key, json);
     this.cachePage(pageIndex, page);
   }
 

@@ -2,7 +2,13 @@ import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { CalendarDate } from '@/src/domain/time';
-import { type Database, listTables, loadHistory, savePageDates } from '@/src/storage/database';
+import {
+  type Database,
+  hasDatedRowChanges,
+  listTables,
+  loadHistory,
+  savePageDates,
+} from '@/src/storage/database';
 
 import { deriveState } from './deriveState';
 import { logRejection } from './promises';
@@ -35,7 +41,9 @@ export class Connection {
     return this.writeMutex.runExclusive(async () => {
       try {
         const result = await operation(this.database);
-        await logRejection('savePageDates', savePageDates(this.database));
+        if (hasDatedRowChanges(this.database)) {
+          await logRejection('savePageDates', savePageDates(this.database));
+        }
         return result;
       } finally {
         // A failed operation may have completed some of its writes.

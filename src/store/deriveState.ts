@@ -90,10 +90,6 @@ function hasSameElements(left: readonly string[], right: readonly string[]): boo
   return left.length === right.length && left.every((element) => right.includes(element));
 }
 
-function hasChanges(table: Table<unknown>): boolean {
-  return table.getChanges().size > 0;
-}
-
 /** Applies the tables' pending changes to `state`. A field with no change keeps its identity. */
 export function deriveState(state: AppState, database: Database): AppState {
   const { tables } = database;
@@ -102,7 +98,7 @@ export function deriveState(state: AppState, database: Database): AppState {
     ...state,
     quarantinedCount: countQuarantinedItems(database),
     settings: shallow(settings, state.settings) ? state.settings : settings,
-    plan: hasChanges(tables.plans) ? getNewestPlan(tables) : state.plan,
+    plan: tables.plans.hasChanges() ? getNewestPlan(tables) : state.plan,
     sessions: mergeChanges(
       state.sessions,
       tables.sessions,
@@ -113,7 +109,7 @@ export function deriveState(state: AppState, database: Database): AppState {
       left.name.localeCompare(right.name),
     ),
     signIdsByEntryId: deriveSignIds(state.signIdsByEntryId, tables),
-    drafts: hasChanges(tables.drafts)
+    drafts: tables.drafts.hasChanges()
       ? tables.drafts.getRows().map(({ draft }) => draft)
       : state.drafts,
     reminders: mergeChanges(state.reminders, tables.reminders, (left, right) =>
@@ -124,10 +120,10 @@ export function deriveState(state: AppState, database: Database): AppState {
       tables.trainingSessions,
       (left, right) => right.at - left.at,
     ),
-    cueAnswerBySessionId: hasChanges(tables.cueFeedback)
+    cueAnswerBySessionId: tables.cueFeedback.hasChanges()
       ? new Map(tables.cueFeedback.getRows().map(({ sessionId, answer }) => [sessionId, answer]))
       : state.cueAnswerBySessionId,
-    noRecallDates: hasChanges(tables.noRecallMornings)
+    noRecallDates: tables.noRecallMornings.hasChanges()
       ? new Set(tables.noRecallMornings.getRows().map(({ date }) => date))
       : state.noRecallDates,
   };

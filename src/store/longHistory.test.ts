@@ -56,6 +56,14 @@ test('a launch after a year without use loads the newest entry from any page', a
   expect((await launchWithoutHistory(app, NOW + 365 * DAY_MS)).state.entries[0].id).toBe(id);
 });
 
+test('the history load rebuilds a missing pageDates index', async () => {
+  const previousApp = await launchWithHistory();
+  await previousApp.storage.removeItem('dreamwick/data/pageDates');
+  const repairedApp = await launchWithoutHistory(previousApp);
+  await jest.runAllTimersAsync();
+  expect((await launchWithoutHistory(repairedApp)).storage.bytesRead).toBeLessThan(1_000_000);
+});
+
 test('the history load reads at most one page per task', async () => {
   const app = await launchWithoutHistory();
   while (app.state.historyStatus === 'loading') {

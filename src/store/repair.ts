@@ -1,4 +1,4 @@
-import type { Database } from '@/src/storage/database';
+import { type Database, savePageDates } from '@/src/storage/database';
 
 import { purgeDeletedNights, removeNightDetail } from './nightOperations';
 import { mergeDuplicateSigns } from './signOperations';
@@ -22,4 +22,5 @@ export async function repairInterruptedWrites(database: Database): Promise<void>
       (!signs.hasRow(signId) && !signs.hasQuarantinedData()),
   );
   await mergeDuplicateSigns(database.tables);
+  await savePageDates(database);
 }
