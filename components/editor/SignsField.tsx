@@ -1,7 +1,7 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
+import { useDebounce } from 'use-debounce';
 
 import { AppText } from '@/components/ui/AppText';
 import { ChoicePill } from '@/components/ui/ChoicePill';
@@ -17,12 +17,15 @@ import { suggestSignNames } from '@/src/domain/signSuggestions';
 import { useAppState } from '@/src/hooks/useAppStore';
 import { useRankedSigns } from '@/src/hooks/useRankedSigns';
 
-/** Follows the dream's text, and re-renders the picker only when the signs in it change. */
+const SUGGESTION_DEBOUNCE_MS = 400;
+
+/** Searches the dream's text for signs once typing pauses, so that suggestions do not move mid-word. */
 export function SignsField({ control }: { control: Control<EntryFormValues> }) {
-  const text = useWatch({ control, name: ['title', 'body'] }).join('\n');
-  const signIdsInText = useAppState(
-    useShallow((state) => findSignsInText(state.signs, text).map(({ id }) => id)),
-  );
+  const signs = useAppState((state) => state.signs);
+  const [title, body] = useWatch({ control, name: ['title', 'body'] });
+  const [debouncedText] = useDebounce(`${title}\n${body}`, SUGGESTION_DEBOUNCE_MS);
+  const text = useDeferredValue(debouncedText);
+  const signIdsInText = findSignsInText(signs, text).map(({ id }) => id);
   return <SignPicker control={control} signIdsInText={signIdsInText} />;
 }
 
