@@ -13,6 +13,47 @@ test('a draft is back after a reload with no warning', async ({ app }) => {
   await expect(app.getField(BODY_FIELD)).toHaveValue('A staircase of books');
 });
 
+test('a pending autosave is flushed when the app leaves the foreground', async ({ app }) => {
+  await app.pressButton('Catch a dream');
+  await app.pauseTimers();
+  await app.getField(BODY_FIELD).fill('A staircase of books');
+
+  await app.setVisibility('hidden');
+
+  expect(JSON.stringify(await app.readAppStorage())).toContain('A staircase of books');
+});
+
+test('a pending autosave is flushed by a reload', async ({ app }) => {
+  await app.pressButton('Catch a dream');
+  await app.pauseTimers();
+  await app.getField(BODY_FIELD).fill('A staircase of books');
+
+  await app.page.reload();
+
+  expect(JSON.stringify(await app.readAppStorage())).toContain('A staircase of books');
+});
+
+test('a pending autosave is flushed when the editor closes', async ({ app }) => {
+  await app.pressButton('Catch a dream');
+  await app.pauseTimers();
+  await app.getField(BODY_FIELD).fill('A staircase of books');
+
+  await app.pressButton('Back');
+
+  await expect(getButton(app.phone, /^A staircase of books.*Draft/)).toBeVisible();
+});
+
+test('an autosave that runs after Save leaves no draft', async ({ app }) => {
+  await app.pressButton('Catch a dream');
+  await app.pauseTimers();
+  await app.saveDream({ body: 'A staircase of books' });
+
+  await app.page.clock.resume();
+
+  await app.openTab('Journal');
+  await expect(getButton(app.phone, /^A staircase of books/)).toHaveCount(1);
+});
+
 test('Back and a tab change keep the draft', async ({ app }) => {
   await app.pressButton('Catch a dream');
   await app.getField(BODY_FIELD).fill('A staircase of books');
@@ -80,6 +121,19 @@ test('leaving asks first when the draft could not be stored', async ({ app }) =>
   await app.pressButton('Back');
 
   await app.expectText('Discard your changes?');
+});
+
+test('deleting a dream whose draft could not be stored returns to the journal', async ({ app }) => {
+  await app.addDream({ title: 'Harbour' });
+  await app.pressButton(/^Harbour/);
+  await failAppWrites(app.page);
+  await app.getField(BODY_FIELD).fill('Boats');
+  await app.expectText('Your draft can’t be kept');
+
+  await app.pressButton('Delete dream');
+  await app.pressSheetButton('Delete');
+
+  await app.expectText('No dreams yet');
 });
 
 test('an empty dream is refused beside the field', async ({ app }) => {

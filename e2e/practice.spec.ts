@@ -21,13 +21,6 @@ async function waitForPlay(app: SimulatorDriver, playNumber: number) {
   await app.expectText(`${playNumber} of 10 played`);
 }
 
-function setVisibility(app: SimulatorDriver, visibilityState: DocumentVisibilityState) {
-  return app.page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
-}
-
 test('a round of ten plays ends with a summary of the checks done', async ({ app }) => {
   await startRound(app);
 
@@ -44,9 +37,9 @@ test('a round of ten plays ends with a summary of the checks done', async ({ app
 test('a round pauses while the app is in the background', async ({ app }) => {
   await startRound(app);
 
-  await setVisibility(app, 'hidden');
+  await app.setVisibility('hidden');
   await app.page.clock.runFor(3 * MAX_PLAY_INTERVAL_MS);
-  await setVisibility(app, 'visible');
+  await app.setVisibility('visible');
 
   await waitForPlay(app, 1);
 });

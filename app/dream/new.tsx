@@ -16,7 +16,7 @@ export default function NewDreamRoute() {
   const store = useAppStore();
   const today = useToday();
 
-  const [{ baseline, draft }] = useState(() => {
+  const [baseline] = useState(() => {
     const { sessions, entries, drafts, cueAnswerBySessionId } = store.state.getState();
     const session = sessions.find(({ id }) => id === fromSessionId);
     // A night that ended before midnight has tomorrow's date, which an entry may not have.
@@ -30,8 +30,8 @@ export default function NewDreamRoute() {
       unfinishedDraft ?? { id: randomUUID(), date, sessionId: session?.id ?? null },
     );
     const lucid = session !== undefined && cueAnswerBySessionId.get(session.id) === 'becameLucid';
-    return { baseline: { ...emptyDraft, lucid }, draft: unfinishedDraft };
+    return { ...emptyDraft, lucid };
   });
 
-  return <EditorScreen baseline={baseline} draft={draft} isNew fromSessionId={fromSessionId} />;
+  return <EditorScreen baseline={baseline} isNew fromSessionId={fromSessionId} />;
 }

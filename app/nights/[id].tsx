@@ -6,7 +6,8 @@ import { useAppState } from '@/src/hooks/useAppStore';
 
 export default function ReportRoute() {
   const { id, fromEntryId } = useLocalSearchParams<{ id: string; fromEntryId?: string }>();
-  const session = useAppState((state) => state.sessions.find((candidate) => candidate.id === id));
+  const sessions = useAppState((state) => state.sessions);
+  const session = sessions.find((candidate) => candidate.id === id);
 
   if (!session) return <MissingRecordScreen recordName="night" />;
   return <ReportScreen session={session} fromEntryId={fromEntryId} />;

@@ -29,21 +29,18 @@ const SAVE_FAILURE_TEXT = 'Your dream wasn’t saved. Free some space, then try 
 const AUTOSAVE_FAILURE_TEXT = 'Your draft can’t be kept right now. Save before you leave.';
 
 interface EditorScreenProps {
-  /** The saved entry, or an empty draft for a new one. */
+  /** The saved entry, or an empty draft for a new one. A stored draft with its id is resumed. */
   baseline: EntryDraft;
-  /** Unsaved changes to resume. Read on mount only. */
-  draft: EntryDraft | undefined;
   isNew: boolean;
   /** Set when that session's report opened this editor. */
   fromSessionId: string | undefined;
 }
 
-export function EditorScreen({ baseline, draft, isNew, fromSessionId }: EditorScreenProps) {
+export function EditorScreen({ baseline, isNew, fromSessionId }: EditorScreenProps) {
   const { saveEntry, deleteEntry, discardDraft } = useAppActions();
   const setToast = useSetToast();
   const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
-  const [restoredDraft] = useState(draft);
-  const { control, handleSubmit, hasAutosaveFailed } = useEntryForm(baseline, restoredDraft);
+  const { control, handleSubmit, isDraftRestored, hasAutosaveFailed } = useEntryForm(baseline);
   const [confirmation, setConfirmation] = useState<'discard' | 'delete' | null>(null);
 
   const { isLeaveBlocked, leaveScreen, stayOnScreen } = useLeaveGuard(hasAutosaveFailed);
@@ -60,7 +57,7 @@ export function EditorScreen({ baseline, draft, isNew, fromSessionId }: EditorSc
     leaveScreen();
   });
 
-  const newTitle = restoredDraft ? 'Unfinished dream' : 'New dream';
+  const newTitle = isDraftRestored ? 'Unfinished dream' : 'New dream';
   const header = (
     <BackHeader
       title={isNew ? newTitle : 'Dream'}
@@ -83,7 +80,7 @@ export function EditorScreen({ baseline, draft, isNew, fromSessionId }: EditorSc
 
   return (
     <Screen header={header} footer={footer}>
-      {restoredDraft && !isNew && (
+      {isDraftRestored && !isNew && (
         <Notice
           icon="time-outline"
           title="Unsaved changes restored"

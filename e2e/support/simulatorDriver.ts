@@ -86,6 +86,14 @@ export class SimulatorDriver {
     await this.page.clock.pauseAt(now + MINUTE_MS);
   }
 
+  /** react-native-web maps this to `AppState`: "hidden" is the background. */
+  async setVisibility(visibilityState: DocumentVisibilityState) {
+    await this.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+
   async pressButton(name: string | RegExp) {
     await getButton(this.phone, name).click();
   }

@@ -1,43 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { areDraftsEqual, convertFormToDraft } from '@/src/domain/entryDrafts';
-import { createEntryFormSchema, type EntryFormValues } from '@/src/domain/inputRules';
+import { createEntryFormSchema } from '@/src/domain/inputRules';
 import type { EntryDraft } from '@/src/domain/records';
-import { isFulfilled } from '@/src/store/promises';
 
-import { useAppActions } from './useAppStore';
+import { useAppStore } from './useAppStore';
 import { useToday } from './useClock';
+import { useDraftAutosave } from './useDraftAutosave';
 
-/** The editor's form. Every change is stored as a draft at once, until the form equals `baseline` again. */
-export function useEntryForm(baseline: EntryDraft, draft: EntryDraft | undefined) {
-  const { saveDraft, discardDraft } = useAppActions();
+/** The editor's autosaved form. It starts from the stored draft of `baseline`, if there is one. */
+export function useEntryForm(baseline: EntryDraft) {
+  const store = useAppStore();
   const today = useToday();
-  const [hasAutosaveFailed, setHasAutosaveFailed] = useState(false);
+  // Read once: a subscription would re-render the editor after each autosave.
+  const [restoredDraft] = useState(() =>
+    store.state.getState().drafts.find(({ id }) => id === baseline.id),
+  );
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(createEntryFormSchema(today, baseline.date)),
-    defaultValues: { ...(draft ?? baseline), pendingSignName: '' },
+    defaultValues: { ...(restoredDraft ?? baseline), pendingSignName: '' },
   });
+  const { hasAutosaveFailed } = useDraftAutosave(subscribe, baseline);
 
-  const storeDraft = useEffectEvent(async (values: EntryFormValues) => {
-    const currentDraft = convertFormToDraft(values);
-    const write = areDraftsEqual(currentDraft, baseline)
-      ? discardDraft(baseline.id)
-      : saveDraft(currentDraft);
-    const isStored = await isFulfilled(write);
-    setHasAutosaveFailed(!isStored);
-  });
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        // Any delay here, even one timer, could lose the last keystroke when the app is closed.
-        callback: ({ values }) => void storeDraft(values),
-      }),
-    [subscribe],
-  );
-
-  return { control, handleSubmit, hasAutosaveFailed };
+  return { control, handleSubmit, isDraftRestored: restoredDraft !== undefined, hasAutosaveFailed };
 }
