@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { enlargeText } from './support/layoutAudit';
 import { getButton, type SimulatorDriver } from './support/simulatorDriver';
 import { failAppWrites } from './support/storageFaults';
 
@@ -46,6 +47,20 @@ test('scrubbing shows the time, stage and heart rate under the cursor', async ({
 
   await app.expectText(/^1:\d\d\sAM · Dreaming/);
   await app.expectText('58 bpm');
+});
+
+test('scrubbing with large text does not move the chart', async ({ app }) => {
+  await openReportOfScriptedNight(app);
+  await app.page.setViewportSize({ width: 430, height: 1500 });
+  await enlargeText(app.page);
+  const scrubber = app.phone.getByRole('slider');
+  await scrubber.hover();
+  const initialBox = await scrubber.boundingBox();
+
+  await scrubber.click();
+
+  await app.expectText(/^\d+ bpm/);
+  expect(await scrubber.boundingBox()).toEqual(initialBox);
 });
 
 test('a dream written from a report and its night each show the other', async ({ app }) => {

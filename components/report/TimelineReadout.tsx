@@ -1,7 +1,10 @@
+import { useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
-import { Column } from '@/components/ui/Stack';
 import { EPOCH_MS, MINUTE_MS } from '@/src/domain/time';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
+import { TEXT_STYLES } from '@/src/theme/typography';
 
 import { STAGE_LABELS, type TimelineLayerProps } from './timelineLayout';
 
@@ -41,15 +44,32 @@ export function useEpochDescription(
   };
 }
 
+const SINGLE_LINE_HEIGHT = TEXT_STYLES.heading.lineHeight + TEXT_STYLES.caption.lineHeight;
+
+/** The frame never shrinks, so text that wraps and unwraps does not move the chart during a drag. */
 export function TimelineReadout({ title, details }: EpochDescription) {
+  const [frameHeight, setFrameHeight] = useState(SINGLE_LINE_HEIGHT);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setFrameHeight(Math.max(frameHeight, layout.height));
+  }
+
   return (
-    <Column gap={0}>
-      <AppText variant="heading" style={{ fontVariant: ['tabular-nums'] }}>
-        {title}
-      </AppText>
-      <AppText variant="caption" color="inkSecondary">
-        {details}
-      </AppText>
-    </Column>
+    <View style={{ height: frameHeight }}>
+      <View onLayout={handleLayout} style={styles.content}>
+        <AppText variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="inkSecondary">
+          {details}
+        </AppText>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Out of flow, so that a change of text does not lay out the rest of the report again.
+  content: { position: 'absolute', top: 0, left: 0, right: 0 },
+  title: { fontVariant: ['tabular-nums'] },
+});
