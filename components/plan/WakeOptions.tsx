@@ -50,6 +50,7 @@ function WbtbTimeRow({ form }: { form: PlanForm }) {
   } = form;
   const errorMessage = error?.field === 'wbtbTime' ? error.message : undefined;
   const isSuggested = wbtbTime !== null && wbtbTime === suggestedWbtbTime;
+  const hasOtherSuggestion = suggestedWbtbTime !== null && !isSuggested;
 
   return (
     <View>
@@ -59,7 +60,7 @@ function WbtbTimeRow({ form }: { form: PlanForm }) {
         value={wbtbTime ? formatTimeOfDay(wbtbTime) : 'Not set'}
         onPress={() => setIsPickerOpen(true)}
       />
-      {(!isSuggested || errorMessage) && (
+      {(hasOtherSuggestion || errorMessage) && (
         <Column style={styles.help}>
           <FieldError message={errorMessage} />
           {suggestedWbtbTime && (
