@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { PLOT_INSETS } from '@/components/charts/chartTheme';
@@ -23,55 +23,59 @@ export function Scrubber({ width, epochCount, selectedIndex, valueText, onSelect
   const styles = useStyles();
   const epochWidth = getPlotWidth(width) / epochCount;
   const selectIndex = (index: number) => onSelect(Math.min(Math.max(index, 0), epochCount - 1));
-  const selectAtTouch = ({ x }: { x: number }) =>
-    selectIndex(Math.floor((x - PLOT_INSETS.left) / epochWidth));
 
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label="Time of night"
+      aria-valuemin={0}
+      aria-valuemax={epochCount - 1}
+      aria-valuenow={selectedIndex ?? 0}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        selectIndex(
+          (selectedIndex ?? 0) + (actionName === 'increment' ? 1 : -1) * SCREEN_READER_STEP_EPOCHS,
+        )
+      }
+      style={styles.slider}
+    >
+      {selectedIndex !== null && (
+        <View
+          style={[
+            styles.cursor,
+            { transform: [{ translateX: PLOT_INSETS.left + (selectedIndex + 0.5) * epochWidth }] },
+          ]}
+        />
+      )}
+      <TouchSurface
+        onTouch={({ x }) => selectIndex(Math.floor((x - PLOT_INSETS.left) / epochWidth))}
+      />
+    </View>
+  );
+}
+
+/** Separate from the cursor, because `GestureDetector` reconfigures its native handlers on every render. */
+function TouchSurface({ onTouch }: { onTouch(touch: { x: number }): void }) {
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onStart(selectAtTouch)
-      .onUpdate(selectAtTouch),
-    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(selectAtTouch),
+      .onStart(onTouch)
+      .onUpdate(onTouch),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(onTouch),
   );
-
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        aria-label="Time of night"
-        aria-valuemin={0}
-        aria-valuemax={epochCount - 1}
-        aria-valuenow={selectedIndex ?? 0}
-        aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          selectIndex(
-            (selectedIndex ?? 0) +
-              (actionName === 'increment' ? 1 : -1) * SCREEN_READER_STEP_EPOCHS,
-          )
-        }
-        style={styles.surface}
-      >
-        {selectedIndex !== null && (
-          <View
-            style={[
-              styles.cursor,
-              {
-                transform: [{ translateX: PLOT_INSETS.left + (selectedIndex + 0.5) * epochWidth }],
-              },
-            ]}
-          />
-        )}
-      </View>
+      <View style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  surface: { flex: 1 },
+  slider: { flex: 1 },
   cursor: {
     width: 2,
     height: PLOT_HEIGHT,
