@@ -144,6 +144,25 @@ test('an empty dream is refused beside the field', async ({ app }) => {
   await app.expectText('Write a few words, or give the dream a title.');
 });
 
+test('a refused save focuses the invalid field', async ({ app }) => {
+  await app.pressButton('Catch a dream');
+  await app.getField('Title').fill('a'.repeat(83));
+
+  await app.pressButton('Save dream');
+
+  await expect(app.getField('Title')).toBeFocused();
+});
+
+test('typing after a refused save clears the error', async ({ app }) => {
+  await app.pressButton('Catch a dream');
+  await app.pressButton('Save dream');
+  await app.expectText('Write a few words');
+
+  await app.getField(BODY_FIELD).pressSequentially('Boats');
+
+  await app.expectNoText('Write a few words');
+});
+
 test('an over-long title gets a counter and a message, and is not cut', async ({ app }) => {
   await app.pressButton('Catch a dream');
   await app.getField('Title').fill('a'.repeat(83));

@@ -40,7 +40,8 @@ export function EditorScreen({ baseline, isNew, fromSessionId }: EditorScreenPro
   const { saveEntry, deleteEntry, discardDraft } = useAppActions();
   const setToast = useSetToast();
   const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
-  const { control, handleSubmit, isDraftRestored, hasAutosaveFailed } = useEntryForm(baseline);
+  const { form, isDraftRestored, hasAutosaveFailed } = useEntryForm(baseline);
+  const { control, handleSubmit } = form;
   const [confirmation, setConfirmation] = useState<'discard' | 'delete' | null>(null);
 
   const { isLeaveBlocked, leaveScreen, stayOnScreen } = useLeaveGuard(hasAutosaveFailed);
@@ -90,7 +91,7 @@ export function EditorScreen({ baseline, isNew, fromSessionId }: EditorScreenPro
       )}
       <Column gap={18}>
         <FormTextField
-          control={control}
+          form={form}
           name="body"
           label="What happened?"
           placeholder="Start anywhere. Type, or dictate with your keyboard’s microphone."
@@ -101,7 +102,7 @@ export function EditorScreen({ baseline, isNew, fromSessionId }: EditorScreenPro
           style={styles.body}
         />
         <FormTextField
-          control={control}
+          form={form}
           name="title"
           label="Title"
           placeholder="Optional"
@@ -109,7 +110,7 @@ export function EditorScreen({ baseline, isNew, fromSessionId }: EditorScreenPro
           returnKeyType="done"
         />
         <LucidField control={control} />
-        <SignsField control={control} />
+        <SignsField form={form} />
         <DetailFields control={control} />
       </Column>
       <LinkedNightSection control={control} fromSessionId={fromSessionId} />

@@ -1,7 +1,7 @@
-import { useDeferredValue, useRef } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { memo, useRef } from 'react';
+import { type Control, useController, type UseFormReturn } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { useDebounce } from 'use-debounce';
+import { shallow } from 'zustand/shallow';
 
 import { AppText } from '@/components/ui/AppText';
 import { ChoicePill } from '@/components/ui/ChoicePill';
@@ -15,18 +15,16 @@ import { type EntryFormValues, optionalSignNameSchema } from '@/src/domain/input
 import { findSignsInText } from '@/src/domain/journalSearch';
 import { suggestSignNames } from '@/src/domain/signSuggestions';
 import { useAppState } from '@/src/hooks/useAppStore';
+import { useDebouncedFieldText } from '@/src/hooks/useDebouncedFieldText';
 import { useRankedSigns } from '@/src/hooks/useRankedSigns';
 
-const SUGGESTION_DEBOUNCE_MS = 400;
-
-/** Searches the dream's text for signs once typing pauses, so that suggestions do not move mid-word. */
-export function SignsField({ control }: { control: Control<EntryFormValues> }) {
+/** Searches the dream's text for signs, and re-renders the picker only when the matches change. */
+export function SignsField({ form }: { form: UseFormReturn<EntryFormValues> }) {
   const signs = useAppState((state) => state.signs);
-  const [title, body] = useWatch({ control, name: ['title', 'body'] });
-  const [debouncedText] = useDebounce(`${title}\n${body}`, SUGGESTION_DEBOUNCE_MS);
-  const text = useDeferredValue(debouncedText);
-  const signIdsInText = findSignsInText(signs, text).map(({ id }) => id);
-  return <SignPicker control={control} signIdsInText={signIdsInText} />;
+  const title = useDebouncedFieldText(form, 'title');
+  const body = useDebouncedFieldText(form, 'body');
+  const signIdsInText = findSignsInText(signs, `${title}\n${body}`).map(({ id }) => id);
+  return <MemoizedSignPicker control={form.control} signIdsInText={signIdsInText} />;
 }
 
 interface SignPickerProps {
@@ -83,7 +81,7 @@ function SignPicker({ control, signIdsInText }: SignPickerProps) {
             returnKeyType="done"
             submitBehavior="submit"
             isInvalid={errorMessage !== undefined}
-            text={query}
+            getText={() => query}
             onChangeText={setQuery}
             onSubmitEditing={handleSubmit}
           />
@@ -112,6 +110,12 @@ function SignPicker({ control, signIdsInText }: SignPickerProps) {
     </Column>
   );
 }
+
+const MemoizedSignPicker = memo(
+  SignPicker,
+  (previous, next) =>
+    previous.control === next.control && shallow(previous.signIdsInText, next.signIdsInText),
+);
 
 interface SignPillsProps {
   label: string;

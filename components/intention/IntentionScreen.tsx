@@ -20,11 +20,12 @@ export function IntentionScreen() {
   const intention = useAppState((state) => state.settings.intention);
   const { updateSettings } = useAppActions();
   const { trackWrite, isPending } = useWrite();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(intentionFormSchema),
     defaultValues: { intention },
     mode: 'onChange',
   });
+  const { control, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
   const { isLeaveBlocked, leaveScreen, stayOnScreen } = useLeaveGuard(isDirty);
 
@@ -51,7 +52,7 @@ export function IntentionScreen() {
           to notice the next dream.
         </AppText>
         <FormTextField
-          control={control}
+          form={form}
           name="intention"
           label="Your intention"
           characterLimit={INTENTION_MAX_LENGTH}

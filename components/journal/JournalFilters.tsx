@@ -18,7 +18,7 @@ export function JournalFilters({ query, isLucidOnly, signIds, onChange }: Journa
       <TextField
         label="Search dreams"
         placeholder="Search dreams"
-        text={query}
+        getText={() => query}
         onChangeText={(text) => onChange({ query: text })}
         autoCapitalize="none"
         autoCorrect={false}

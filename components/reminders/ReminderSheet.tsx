@@ -20,11 +20,12 @@ export function ReminderSheet({ reminder, onClose }: { reminder: Reminder; onClo
   const { TimePicker } = useServices();
   const { trackWrite, isPending } = useWrite();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(createReminderFormSchema(reminders)),
     defaultValues: reminder,
     mode: 'onChange',
   });
+  const { control, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
   const {
     field: { value: time, onChange: setTime },
@@ -57,7 +58,7 @@ export function ReminderSheet({ reminder, onClose }: { reminder: Reminder; onClo
         <TimeField label="Time" value={time} onPress={() => setIsPickerOpen(true)} />
         <WeekdayField control={control} />
         <FormTextField
-          control={control}
+          form={form}
           name="label"
           label="Label"
           placeholder={DEFAULT_REMINDER_LABEL}

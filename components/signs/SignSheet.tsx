@@ -16,11 +16,12 @@ export function SignSheet({ sign, onClose }: { sign: DreamSign; onClose(): void 
   const signs = useAppState((state) => state.signs);
   const { renameSign, deleteSign } = useAppActions();
   const { trackWrite, isPending } = useWrite();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(signFormSchema),
     defaultValues: { name: sign.name },
     mode: 'onChange',
   });
+  const { control, handleSubmit } = form;
   const typedName = useWatch({ control, name: 'name' });
   const mergeTarget = signs.find(
     ({ id, name }) => id !== sign.id && getSignKey(name) === getSignKey(typedName),
@@ -48,7 +49,7 @@ export function SignSheet({ sign, onClose }: { sign: DreamSign; onClose(): void 
       }}
     >
       <FormTextField
-        control={control}
+        form={form}
         name="name"
         label="Name"
         characterLimit={SIGN_NAME_MAX_LENGTH}

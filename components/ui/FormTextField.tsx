@@ -1,13 +1,14 @@
-import { startTransition } from 'react';
 import {
-  type Control,
   type FieldPathByValue,
   type FieldValues,
-  useController,
+  get,
+  type UseFormReturn,
+  useFormState,
 } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { countCharacters, sanitizeInputText } from '@/src/domain/text';
+import { useDebouncedFieldText } from '@/src/hooks/useDebouncedFieldText';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -17,24 +18,26 @@ import { TextField, type TextFieldProps } from './TextField';
 /** The counter appears once the text reaches this fraction of `characterLimit`. */
 const COUNTER_THRESHOLD = 0.75;
 
-interface FormTextFieldProps<Values extends FieldValues> extends Omit<TextFieldProps, 'text'> {
-  control: Control<Values>;
+interface LimitedFieldProps<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
   name: FieldPathByValue<Values, string>;
   characterLimit: number;
 }
 
-/** A `TextField` bound to a form, with a visible label, a character counter and its error. */
+/**
+ * A `TextField` bound to a form, with a visible label, a character counter and its error.
+ * It uses `register`, because `useController` re-renders on every keystroke.
+ */
 export function FormTextField<Values extends FieldValues>({
-  control,
+  form,
   name,
   characterLimit,
   ...fieldProps
-}: FormTextFieldProps<Values>) {
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-  const characterCount = countCharacters(sanitizeInputText(value));
+}: LimitedFieldProps<Values> & Omit<TextFieldProps, 'getText'>) {
+  const { control, getValues, register } = form;
+  const { errors } = useFormState({ control, name });
+  const errorMessage: string | undefined = get(errors, `${name}.message`);
+  const { ref: registerInput, onChange } = register(name);
 
   return (
     <Column gap={6}>
@@ -43,24 +46,36 @@ export function FormTextField<Values extends FieldValues>({
       </AppText>
 
       <TextField
-        ref={ref}
-        text={value}
-        // The form's value changes at once; the renders that depend on it do not delay the keystroke.
-        onChangeText={(text) => startTransition(() => void onChange(text))}
-        isInvalid={error !== undefined}
+        // The form may focus an invalid field, but must not write to it.
+        ref={(input) => registerInput(input && { focus: () => input.focus() })}
+        getText={() => getValues(name)}
+        onChangeText={(value) => onChange({ target: { name, value } })}
+        isInvalid={errorMessage !== undefined}
         {...fieldProps}
       />
-      {characterCount >= characterLimit * COUNTER_THRESHOLD && (
-        <AppText
-          variant="badge"
-          style={styles.counter}
-          color={characterCount > characterLimit ? 'danger' : 'inkSecondary'}
-        >
-          {characterCount} / {characterLimit}
-        </AppText>
-      )}
-      <FieldError message={error?.message} />
+      <CharacterCounter form={form} name={name} characterLimit={characterLimit} />
+      <FieldError message={errorMessage} />
     </Column>
+  );
+}
+
+function CharacterCounter<Values extends FieldValues>({
+  form,
+  name,
+  characterLimit,
+}: LimitedFieldProps<Values>) {
+  const text = useDebouncedFieldText(form, name);
+  const characterCount = countCharacters(sanitizeInputText(text));
+  if (characterCount < characterLimit * COUNTER_THRESHOLD) return null;
+
+  return (
+    <AppText
+      variant="badge"
+      style={styles.counter}
+      color={characterCount > characterLimit ? 'danger' : 'inkSecondary'}
+    >
+      {characterCount} / {characterLimit}
+    </AppText>
   );
 }
 

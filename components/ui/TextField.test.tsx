@@ -10,7 +10,7 @@ import { TextField } from './TextField';
 async function getInputPropsAfterTyping(colors) {
   const renderField = (fieldColors, text) => (
     <ColorContext value={fieldColors}>
-      <TextField label="Dream" text={text} />
+      <TextField label="Dream" getText={() => text} />
     </ColorContext>
   );
   const renderer = await act(async () => create(renderField(DARK_COLORS, 'I was')));

@@ -12,21 +12,21 @@ export interface TextFieldProps extends Omit<
   'value' | 'defaultValue' | 'maxLength' | 'onFocus' | 'onBlur'
 > {
   label: string;
-  /** The latest text from `onChangeText`. Changing it does not change the field. */
-  text: string;
+  /** Returns the initial text, and afterwards the latest text from `onChangeText`. */
+  getText(): string;
   isInvalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
 /**
  * React Native writes `defaultValue` to the native field when it changes, and also when the text's
- * colour or size does. So it follows `text` only at those moments, where a stale value would
+ * colour or size does. So it calls `getText` only at those moments, where a stale value would
  * replace what was typed.
  */
-function useDefaultText(text: string): string {
+function useDefaultText(getText: () => string): string {
   const styleKey = `${useColors().scheme} ${useWindowDimensions().fontScale}`;
-  const [snapshot, setSnapshot] = useState({ styleKey, text });
-  if (snapshot.styleKey !== styleKey) setSnapshot({ styleKey, text });
+  const [snapshot, setSnapshot] = useState(() => ({ styleKey, text: getText() }));
+  if (snapshot.styleKey !== styleKey) setSnapshot({ styleKey, text: getText() });
   return snapshot.text;
 }
 
@@ -37,13 +37,13 @@ function useDefaultText(text: string): string {
 export function TextField({
   label,
   isInvalid = false,
-  text,
+  getText,
   style,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
   const styles = useStyles();
-  const defaultText = useDefaultText(text);
+  const defaultText = useDefaultText(getText);
   const [isFocused, setIsFocused] = useState(false);
 
   return (

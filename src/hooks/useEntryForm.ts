@@ -17,11 +17,11 @@ export function useEntryForm(baseline: EntryDraft) {
   const [restoredDraft] = useState(() =>
     store.state.getState().drafts.find(({ id }) => id === baseline.id),
   );
-  const { control, handleSubmit, subscribe } = useForm({
+  const form = useForm({
     resolver: zodResolver(createEntryFormSchema(today, baseline.date)),
     defaultValues: { ...(restoredDraft ?? baseline), pendingSignName: '' },
   });
-  const { hasAutosaveFailed } = useDraftAutosave(subscribe, baseline);
+  const { hasAutosaveFailed } = useDraftAutosave(form.subscribe, baseline);
 
-  return { control, handleSubmit, isDraftRestored: restoredDraft !== undefined, hasAutosaveFailed };
+  return { form, isDraftRestored: restoredDraft !== undefined, hasAutosaveFailed };
 }
