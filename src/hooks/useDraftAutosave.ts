@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import type { UseFormSubscribe } from 'react-hook-form';
-import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { areDraftsEqual, convertFormToDraft } from '@/src/domain/entryDrafts';
 import type { EntryFormValues } from '@/src/domain/inputRules';
 import type { EntryDraft } from '@/src/domain/records';
+import { subscribeToAppState } from '@/src/services/appForeground';
 import { isFulfilled } from '@/src/store/promises';
 
 import { useAppActions } from './useAppStore';
@@ -41,10 +41,7 @@ export function useDraftAutosave(
   );
 
   // Timers may not fire again once the app has left the foreground.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => void scheduleWrite.flush());
-    return () => subscription.remove();
-  }, [scheduleWrite]);
+  useEffect(() => subscribeToAppState(() => void scheduleWrite.flush()), [scheduleWrite]);
 
   return { hasAutosaveFailed };
 }

@@ -3,13 +3,9 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { navigateBack } from '@/src/navigation/navigateBack';
+import { subscribeToAppState } from '@/src/services/appForeground';
 
 export { useIsFocused };
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** True while the app is not in the background and the calling screen is the focused one. */
 export function useIsForeground(): boolean {

@@ -1,10 +1,14 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Unsubscribe } from './types';
 
+export function subscribeToAppState(listener: (state: AppStateStatus) => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
 export function subscribeToForeground(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', (state) => {
+  return subscribeToAppState((state) => {
     if (state === 'active') listener();
   });
-  return () => subscription.remove();
 }
