@@ -47,11 +47,11 @@ export function ReportScreen({ session, fromEntryId }: ReportScreenProps) {
   const result = useSessionData(loadNightDetail, session.id);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const detail = result.status === 'ready' ? result.data : null;
-  const isFromUnsavedEntry = useAppState(
-    (state) => fromEntryId !== undefined && !state.entries.some(({ id }) => id === fromEntryId),
-  );
+  const entries = useAppState((state) => state.entries);
 
   function openEditor() {
+    const isFromUnsavedEntry =
+      fromEntryId !== undefined && !entries.some(({ id }) => id === fromEntryId);
     // A second editor would resume the same draft, and the first could then overwrite its text.
     if (isFromUnsavedEntry) navigateBack();
     else router.navigate({ pathname: '/dream/new', params: { fromSessionId: session.id } });
