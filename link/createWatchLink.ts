@@ -4,6 +4,7 @@ import type { NightResult } from '@/src/domain/nightRecords';
 import { MINUTE_MS, SECOND_MS } from '@/src/domain/time';
 import type { Clock, KeyValueStore } from '@/src/services/types';
 import type { WatchLink } from '@/src/services/watchLink';
+import { NewerFormatError } from '@/src/storage/keys';
 import {
   decodeWatchMessage,
   encodeMessage,
@@ -71,7 +72,9 @@ export function createWatchLink({ transport, keyValueStore, clock }: WatchLinkOp
 
   /** Returns false if the night must wait for a subscriber. */
   async function deliverNight(night: NightResult): Promise<boolean> {
-    if ((await readState()).pendingEraseIds.includes(night.installationId)) return true;
+    // An unreadable state must not block a night; the subscriber also checks `installationId`.
+    const state = await readState().catch(() => null);
+    if (state?.pendingEraseIds.includes(night.installationId)) return true;
     if (!resultsCallback) return false;
 
     await resultsCallback(night);
@@ -163,5 +166,7 @@ export function createWatchLink({ transport, keyValueStore, clock }: WatchLinkOp
 }
 
 function logFailure(error: unknown): void {
+  // The app's load reports a newer format to the user.
+  if (error instanceof NewerFormatError) return;
   console.warn('Watch link operation failed and will be retried', error);
 }

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { idSchema, sessionPlanSchema } from '@/src/domain/records';
 import { timestampSchema } from '@/src/domain/time';
 import type { KeyValueStore } from '@/src/services/types';
+import { assertSupportedFormat } from '@/src/storage/keys';
 import { runningNightSchema } from '@/watch/messages';
 import { parseJson } from '@/watch/persistence/parseJson';
 
@@ -57,7 +58,9 @@ export function createLinkStateStore(keyValueStore: KeyValueStore): LinkStateSto
   let cachedState: LinkState | null = null;
 
   async function loadState(): Promise<LinkState> {
-    cachedState ??= decodeState(await keyValueStore.getItem(LINK_STATE_KEY));
+    if (cachedState) return cachedState;
+    assertSupportedFormat(await keyValueStore.getAllKeys());
+    cachedState = decodeState(await keyValueStore.getItem(LINK_STATE_KEY));
     return cachedState;
   }
 

@@ -9,8 +9,9 @@ import {
   savePageDates,
   type Tables,
 } from '@/src/storage/database';
-import { appendPlans, saveOnboarding } from '@/src/store/planOperations';
+import { appendPlans } from '@/src/store/planOperations';
 import { getNewestPlan } from '@/src/store/queries';
+import { saveOnboarding } from '@/src/store/settingsOperations';
 import { findOrCreateSigns } from '@/src/store/signOperations';
 
 import { generateHistory, type SampleDay } from './generateHistory';

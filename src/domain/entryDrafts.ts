@@ -1,9 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { EntryFormValues } from './inputRules';
+import { type EntryFormValues, optionalSignNameSchema } from './inputRules';
 import { VIVIDNESS_DEFAULT } from './limits';
 import { type DreamSign, type EntryDraft, entryDraftSchema, type JournalEntry } from './records';
 import { getSignKey, normalizeSignName } from './signNames';
+import { sanitizeInputText } from './text';
 
 const EXCERPT_LENGTH = 160;
 const DRAFT_KEYS = entryDraftSchema.keyof().options;
@@ -34,6 +35,23 @@ export function areDraftsEqual(left: EntryDraft, right: EntryDraft): boolean {
   return DRAFT_KEYS.every((key) => shallow(left[key], right[key]));
 }
 
+/** Whether saving `draft` would give `entry`, apart from its signs and its session. */
+export function hasSameEntryFields(draft: EntryDraft, entry: JournalEntry): boolean {
+  const savedDraft = {
+    ...draft,
+    sessionId: entry.sessionId,
+    title: sanitizeInputText(draft.title),
+    body: sanitizeInputText(draft.body),
+  };
+  return areDraftsEqual(savedDraft, createDraftFromEntry(entry, draft.signNames));
+}
+
+export function hasSameSignNames(left: readonly string[], right: readonly string[]): boolean {
+  return (
+    left.every((name) => hasSignName(right, name)) && right.every((name) => hasSignName(left, name))
+  );
+}
+
 export function hasSignName(signNames: readonly string[], name: string): boolean {
   return signNames.some((signName) => getSignKey(signName) === getSignKey(name));
 }
@@ -47,6 +65,18 @@ export function addSignName(signNames: string[], name: string): string[] {
 
 export function convertFormToDraft({ pendingSignName, ...draft }: EntryFormValues): EntryDraft {
   return { ...draft, signNames: addSignName(draft.signNames, pendingSignName) };
+}
+
+/** A sign that was too long to add returns to its input, where it is validated again. */
+export function convertDraftToForm(draft: EntryDraft): EntryFormValues {
+  const invalidName = draft.signNames.find(
+    (name) => !optionalSignNameSchema.safeParse(name).success,
+  );
+  return {
+    ...draft,
+    signNames: draft.signNames.filter((name) => name !== invalidName),
+    pendingSignName: invalidName ?? '',
+  };
 }
 
 export function getSignNames(

@@ -2,7 +2,13 @@ import type { CalendarDate } from '@/src/domain/time';
 import type { KeyValueStore } from '@/src/services/types';
 
 import { EpochStore } from './epochStore';
-import { EPOCHS_KEY_PREFIX, findPageIndexes, FORMAT_KEY, getPageKey, hasNewerFormat } from './keys';
+import {
+  assertSupportedFormat,
+  EPOCHS_KEY_PREFIX,
+  findPageIndexes,
+  FORMAT_KEY,
+  getPageKey,
+} from './keys';
 import { TABLE_DEFINITIONS, type TableName, type TableRow } from './schema';
 import { Table } from './table';
 
@@ -14,8 +20,6 @@ export interface Database {
   /** Rows dated on or after this date are loaded when the database opens. */
   recentStartDate: CalendarDate;
 }
-
-export class NewerFormatError extends Error {}
 
 export function listTables(tables: Tables): Table<unknown>[] {
   return Object.values(tables);
@@ -67,7 +71,7 @@ export async function openDatabase(
   recentStartDate: CalendarDate,
 ): Promise<Database> {
   const keys = await keyValueStore.getAllKeys();
-  if (hasNewerFormat(keys)) throw new NewerFormatError(`Stored data is newer than ${FORMAT_KEY}`);
+  assertSupportedFormat(keys);
 
   const versionedStore = wrapWithFormatKey(keyValueStore, keys);
   const epochsKeys = keys.filter((key) => key.startsWith(EPOCHS_KEY_PREFIX));

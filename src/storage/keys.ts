@@ -21,6 +21,12 @@ export function hasNewerFormat(keys: readonly string[]): boolean {
   return findNumericSuffixes(keys, FORMAT_KEY_PREFIX).some((version) => version > FORMAT_VERSION);
 }
 
+export class NewerFormatError extends Error {}
+
+export function assertSupportedFormat(keys: readonly string[]): void {
+  if (hasNewerFormat(keys)) throw new NewerFormatError(`Stored data is newer than ${FORMAT_KEY}`);
+}
+
 export function getPageKey(tableName: string, pageIndex: number): string {
   const tableKey = `${DATA_KEY_PREFIX}${tableName}`;
   return pageIndex === 0 ? tableKey : `${tableKey}/${pageIndex}`;

@@ -1,4 +1,5 @@
 import { type Database, listTables } from './database';
+import { EPOCHS_KEY_PREFIX } from './keys';
 import type { TableRow } from './schema';
 
 function listQuarantinedKeys({ tables, epochs }: Database): TableRow<'dismissedQuarantine'>[] {
@@ -19,4 +20,13 @@ export function countQuarantinedItems(database: Database): number {
 
 export function dismissQuarantinedItems(database: Database): Promise<void> {
   return database.tables.dismissedQuarantine.saveRows(listQuarantinedKeys(database));
+}
+
+/** Lets a key that is readable again be reported if it fails later. Requires the full history. */
+export function removeObsoleteDismissals(database: Database): Promise<void> {
+  const quarantinedKeys = listQuarantinedKeys(database).map(({ key }) => key);
+  // Epochs are read on demand, so their state is not known yet.
+  return database.tables.dismissedQuarantine.removeWhere(
+    ({ key }) => !quarantinedKeys.includes(key) && !key.startsWith(EPOCHS_KEY_PREFIX),
+  );
 }

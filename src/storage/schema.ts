@@ -14,7 +14,7 @@ import {
   settingsSchema,
   trainingSessionSchema,
 } from '@/src/domain/records';
-import { type CalendarDate, calendarDateSchema } from '@/src/domain/time';
+import { type CalendarDate, calendarDateSchema, timestampSchema } from '@/src/domain/time';
 
 /** When a table is read in full. The last page of every table is read at launch. */
 type LoadPhase = 'launch' | 'history' | 'never';
@@ -23,7 +23,7 @@ export interface TableDefinition<Row> {
   rowSchema: z.ZodType<Row>;
   loadPhase: LoadPhase;
   getId(row: Row): string;
-  /** If set, the table indexes its rows by this foreign key. */
+  /** If set, the table indexes its rows by this foreign key or date. */
   getParentId?(row: Row): string;
   /** If set, the pages that hold recent dates are also read at launch. */
   getDate?(row: Row): CalendarDate;
@@ -44,17 +44,21 @@ const getKey = (row: { key: string }) => row.key;
 const getDate = (row: { date: CalendarDate }) => row.date;
 const getSingletonId = () => SINGLETON_ID;
 
+const draftRowSchema = z.object({
+  draft: entryDraftSchema,
+  /** Distinguishes a new entry from one whose page is unloaded or unreadable. */
+  isEdit: z.boolean(),
+  /** The entry's `updatedAt` when the draft was written. */
+  entryUpdatedAt: timestampSchema.optional(),
+});
+
 /** The stored format. A change that an earlier release cannot read needs a new `FORMAT_VERSION`. */
 export const TABLE_DEFINITIONS = {
   settings: defineTable(settingsSchema, { loadPhase: 'launch', getId: getSingletonId }),
   calibration: defineTable(calibrationSchema, { loadPhase: 'launch', getId: getSingletonId }),
   reminders: defineTable(reminderSchema, { loadPhase: 'launch', getId }),
   signs: defineTable(dreamSignSchema, { loadPhase: 'launch', getId }),
-  /** `isEdit` distinguishes a new entry from one whose page has not loaded yet. */
-  drafts: defineTable(z.object({ draft: entryDraftSchema, isEdit: z.boolean() }), {
-    loadPhase: 'launch',
-    getId: (row) => row.draft.id,
-  }),
+  drafts: defineTable(draftRowSchema, { loadPhase: 'launch', getId: (row) => row.draft.id }),
 
   /** Appended in `sequence` order, so the last page holds the newest plan. */
   plans: defineTable(sessionPlanSchema, { loadPhase: 'never', getId }),
@@ -64,7 +68,12 @@ export const TABLE_DEFINITIONS = {
     getId: getSingletonId,
   }),
 
-  sessions: defineTable(sleepSessionSchema, { loadPhase: 'history', getId, getDate }),
+  sessions: defineTable(sleepSessionSchema, {
+    loadPhase: 'history',
+    getId,
+    getDate,
+    getParentId: getDate,
+  }),
   entries: defineTable(journalEntrySchema, { loadPhase: 'history', getId, getDate }),
   entryTags: defineTable(entryTagSchema, {
     loadPhase: 'history',

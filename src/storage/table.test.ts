@@ -86,6 +86,13 @@ describe('a row that is stored in two pages', () => {
     expect(entries.getRows()).toMatchObject([{ body: 'new' }]);
   });
 
+  test('keeps an update that was made while the higher page was unreadable', async () => {
+    storage.unreadableKeys.add('dreamwick/data/entries/1');
+    await (await openEntries(storage)).saveRows([createEntry({ body: 'newest' })]);
+    storage.unreadableKeys.clear();
+    expect((await openEntries(storage)).getRows()).toMatchObject([{ body: 'newest' }]);
+  });
+
   test('is removed from both', async () => {
     await entries.removeByIds(['entry']);
     expect(readStoredRows(storage, 'entries')).toEqual([]);

@@ -25,7 +25,7 @@ const PAGE_MAX_LENGTH = 1.5 * PAGE_TARGET_LENGTH;
  * A page that could not be read is never written. The caller serializes writes.
  */
 export class Table<Row> {
-  /** 1 for an unreadable page; otherwise the page's number of invalid rows. */
+  /** 1 under the key of an unreadable page, and a page's number of invalid rows under `<key>#rows`. */
   readonly quarantinedCountByKey = new Map<string, number>();
 
   private readonly pageByIndex = new Map<number, Page<Row>>();
@@ -33,6 +33,7 @@ export class Table<Row> {
   private readonly rowIndex: RowIndex<Row>;
   private readonly unloadedIndexes: Set<number>;
   private lastPageIndex: number;
+  private lastUnreadableIndex = -1;
 
   constructor(
     readonly name: string,
@@ -63,10 +64,12 @@ export class Table<Row> {
     const elements = await readJson(this.keyValueStore, key);
     if (!Array.isArray(elements)) {
       this.quarantinedCountByKey.set(key, 1);
+      this.lastUnreadableIndex = Math.max(this.lastUnreadableIndex, pageIndex);
       return;
     }
     const page = parsePage(elements, this.definition);
-    if (page.invalidRows.length > 0) this.quarantinedCountByKey.set(key, page.invalidRows.length);
+    const invalidRowCount = page.invalidRows.length;
+    if (invalidRowCount > 0) this.quarantinedCountByKey.set(`${key}#rows`, invalidRowCount);
     this.cachePage(pageIndex, page);
   }
 
@@ -147,6 +150,13 @@ export class Table<Row> {
     }
   }
 
+  /** The rows whose id also occurs in a higher page. */
+  getSupersededRows(): Row[] {
+    return [...this.pageByIndex.values()]
+      .flatMap(({ rowById }) => [...rowById.values()])
+      .filter((row) => this.getRow(this.definition.getId(row)) !== row);
+  }
+
   /** Removes the copy that an interrupted move left in a lower page. */
   async removeSupersededRows(): Promise<void> {
     for (const [pageIndex, { rowById }] of this.pageByIndex) {
@@ -163,7 +173,8 @@ export class Table<Row> {
     const page = copyPage(this.getPage(pageIndex));
     page.rowById.set(id, row);
     const json = serializePage(page);
-    if (json.length <= PAGE_MAX_LENGTH) {
+    // An unreadable higher page may hold an older copy, which would supersede an update in place.
+    if (json.length <= PAGE_MAX_LENGTH && pageIndex > this.lastUnreadableIndex) {
       await this.writePage(pageIndex, page, json);
     } else {
       await this.appendRows([row]);

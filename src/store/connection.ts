@@ -12,7 +12,7 @@ import {
 
 import { deriveState } from './deriveState';
 import { logRejection } from './promises';
-import { repairInterruptedWrites } from './repair';
+import { repairDatabase } from './repair';
 import type { AppState } from './types';
 
 type Operation<Result> = (database: Database) => Promise<Result>;
@@ -81,7 +81,7 @@ export class Connection {
   private async loadAndRepairHistory(): Promise<void> {
     await loadHistory(this.database, () => this.publishChanges());
     if (this.isClosed) return;
-    await logRejection('repairInterruptedWrites', this.write(repairInterruptedWrites));
+    await logRejection('repairDatabase', this.write(repairDatabase));
     this.isHistoryLoaded = true;
   }
 }

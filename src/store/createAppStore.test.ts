@@ -47,6 +47,12 @@ describe('data of a newer format', () => {
     expect(app.state.loadStatus).toBe('newerFormat');
   });
 
+  test('is not removed by a pending erase', async () => {
+    const erasingSnapshot = { ...snapshot, 'dreamwick/data/pendingErase': '' };
+    const app = await launchApp(new MemoryKeyValueStore(erasingSnapshot));
+    expect(app.storage.getSnapshot()).toEqual(erasingSnapshot);
+  });
+
   test.each(['completeOnboarding', 'saveEntry', 'deleteAllData'])(
     'is not overwritten by %s',
     async (actionName) => {

@@ -4,7 +4,8 @@ import { createStore } from 'zustand/vanilla';
 import { addCalendarDays, toCalendarDate } from '@/src/domain/calendar';
 import type { NightResult } from '@/src/domain/nightRecords';
 import type { Unsubscribe } from '@/src/services/types';
-import { NewerFormatError, openDatabase } from '@/src/storage/database';
+import { openDatabase } from '@/src/storage/database';
+import { NewerFormatError } from '@/src/storage/keys';
 import { dismissQuarantinedItems } from '@/src/storage/quarantine';
 
 import type { ActionContext } from './actionContext';
@@ -34,6 +35,8 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
   const lifecycleMutex = new Mutex();
   let connection: Connection | null = null;
   let unsubscribeFromResults: Unsubscribe | null = null;
+  /** Kept in memory too, because full storage may reject the erase marker. */
+  let failedEraseId: string | null = null;
 
   const context: ActionContext = {
     ...dependencies,
@@ -79,7 +82,8 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
     try {
       state.setState(INITIAL_STATE);
       await closeConnection();
-      await resumePendingErase(dependencies);
+      await resumePendingErase(dependencies, failedEraseId);
+      failedEraseId = null;
       await openConnection();
     } catch (error) {
       const loadStatus = getFailureStatus(error);
@@ -92,12 +96,13 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
   }
 
   async function deleteAllData(): Promise<void> {
-    const { tables } = getConnection().database;
+    const { installationId } = getSettings(getConnection().database.tables);
     await closeConnection();
     try {
-      await eraseAllData(dependencies, getSettings(tables).installationId);
+      await eraseAllData(dependencies, installationId);
       await openConnection();
     } catch (error) {
+      if (error instanceof IncompleteEraseError) failedEraseId = installationId;
       // The connection stays closed, because the resumed erase would remove any new data.
       state.setState({ ...INITIAL_STATE, loadStatus: getFailureStatus(error) });
       throw error;

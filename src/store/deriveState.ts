@@ -19,6 +19,7 @@ export const INITIAL_STATE: AppState = {
   signs: [],
   signIdsByEntryId: new Map(),
   drafts: [],
+  editDraftIds: new Set(),
   reminders: [],
   trainingSessions: [],
   cueAnswerBySessionId: new Map(),
@@ -112,6 +113,9 @@ export function deriveState(state: AppState, database: Database): AppState {
     drafts: tables.drafts.hasChanges()
       ? tables.drafts.getRows().map(({ draft }) => draft)
       : state.drafts,
+    editDraftIds: tables.drafts.hasChanges()
+      ? new Set(tables.drafts.getRows().flatMap(({ draft, isEdit }) => (isEdit ? draft.id : [])))
+      : state.editDraftIds,
     reminders: mergeChanges(state.reminders, tables.reminders, (left, right) =>
       compareCodeUnits(left.time, right.time),
     ),

@@ -1,7 +1,8 @@
-import { type EntryDraft, journalEntrySchema } from '@/src/domain/records';
+import { type DreamSign, type EntryDraft, journalEntrySchema } from '@/src/domain/records';
 import { sanitizeInputText } from '@/src/domain/text';
 import type { Tables } from '@/src/storage/database';
 
+import { resolveSessionId } from './entryLinks';
 import { logRejection } from './promises';
 import { findOrCreateSigns } from './signOperations';
 import type { StoreDependencies } from './types';
@@ -11,18 +12,16 @@ export function isExistingEntry(tables: Tables, entryId: string): boolean {
   return tables.entries.hasRow(entryId) || tables.drafts.getRow(entryId)?.isEdit === true;
 }
 
-function resolveSessionId(tables: Tables, draft: EntryDraft): string | null {
-  if (draft.sessionId && !tables.deletedSessions.hasRow(draft.sessionId)) return draft.sessionId;
-
-  const sessions = tables.sessions
-    .getRows()
-    .filter(({ date }) => date === draft.date)
-    .sort((left, right) => right.startAt - left.startAt);
-  const session = sessions.find(({ sleepMinutes }) => sleepMinutes > 0) ?? sessions.at(0);
-  return session?.id ?? null;
+export function saveDraftRow(tables: Tables, draft: EntryDraft): Promise<void> {
+  const isEdit = isExistingEntry(tables, draft.id);
+  const entryUpdatedAt = tables.entries.getRow(draft.id)?.updatedAt;
+  return tables.drafts.saveRows([{ draft, isEdit, entryUpdatedAt }]);
 }
 
-/** The entry's row is the commit point. The draft outlives every other write. */
+/**
+ * The entry's row is the commit point. The draft is written first and removed last, so that a
+ * launch can complete an interrupted save from it.
+ */
 export async function storeEntry(
   tables: Tables,
   draft: EntryDraft,
@@ -38,11 +37,12 @@ export async function storeEntry(
     updatedAt: now,
   });
 
-  const signIds = (await findOrCreateSigns(tables, draft.signNames, createId)).map(({ id }) => id);
+  await saveDraftRow(tables, draft);
+  const signs = await findOrCreateSigns(tables, draft.signNames, createId);
   const storedSignIds = tables.entryTags.getChildRows(entry.id).map(({ signId }) => signId);
-  const addedTags = signIds
-    .filter((signId) => !storedSignIds.includes(signId))
-    .map((signId) => ({ entryId: entry.id, signId }));
+  const addedTags = signs
+    .filter(({ id }) => !storedSignIds.includes(id))
+    .map(({ id }) => ({ entryId: entry.id, signId: id }));
   await tables.entryTags.saveRows(addedTags);
   try {
     await tables.entries.saveRows([entry]);
@@ -50,13 +50,23 @@ export async function storeEntry(
     await logRejection('removeAddedTags', tables.entryTags.removeRows(addedTags));
     throw error;
   }
+  await logRejection('completeEntrySave', completeEntrySave(tables, entry.id, signs));
+}
 
+/** The writes that follow the commit point of `storeEntry`. Idempotent. */
+export async function completeEntrySave(
+  tables: Tables,
+  entryId: string,
+  signs: readonly DreamSign[],
+): Promise<void> {
+  const signIds = signs.map(({ id }) => id);
+  await tables.entryTags.addMissingRows(signIds.map((signId) => ({ entryId, signId })));
   // The editor does not show a quarantined sign, so its absence from the draft is not a removal.
   const removedTags = tables.entryTags
-    .getChildRows(entry.id)
+    .getChildRows(entryId)
     .filter(({ signId }) => !signIds.includes(signId) && tables.signs.hasRow(signId));
   await tables.entryTags.removeRows(removedTags);
-  await tables.drafts.removeByIds([entry.id]);
+  await tables.drafts.removeByIds([entryId]);
 }
 
 /** Removing the entry's row is the commit point. */

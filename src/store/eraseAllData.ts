@@ -1,4 +1,10 @@
-import { DATA_KEY_PREFIX, EPOCHS_KEY_PREFIX, PENDING_ERASE_KEY } from '@/src/storage/keys';
+import {
+  DATA_KEY_PREFIX,
+  EPOCHS_KEY_PREFIX,
+  getPageKey,
+  hasNewerFormat,
+  PENDING_ERASE_KEY,
+} from '@/src/storage/keys';
 
 import { isFulfilled } from './promises';
 import type { StoreDependencies } from './types';
@@ -12,8 +18,10 @@ async function runEraseSteps(
   installationId: string | null,
 ): Promise<void> {
   const keys = await keyValueStore.getAllKeys();
+  const settingsKeys = keys.filter((key) => key.startsWith(getPageKey('settings', 0)));
   const dataKeys = keys.filter(
-    (key) => key.startsWith(DATA_KEY_PREFIX) && key !== PENDING_ERASE_KEY,
+    (key) =>
+      key.startsWith(DATA_KEY_PREFIX) && key !== PENDING_ERASE_KEY && !settingsKeys.includes(key),
   );
   const epochsKeys = dataKeys.filter((key) => key.startsWith(EPOCHS_KEY_PREFIX));
   const otherKeys = dataKeys.filter((key) => !key.startsWith(EPOCHS_KEY_PREFIX));
@@ -26,7 +34,8 @@ async function runEraseSteps(
   }
   await notifications.replaceSchedule([]);
   if (installationId) await watchLink.erase(installationId);
-  await keyValueStore.removeItem(PENDING_ERASE_KEY);
+  // If the marker was never written, the settings are the only stored copy of `installationId`.
+  for (const key of [...settingsKeys, PENDING_ERASE_KEY]) await keyValueStore.removeItem(key);
 }
 
 export async function eraseAllData(
@@ -40,7 +49,13 @@ export async function eraseAllData(
   }
 }
 
-export async function resumePendingErase(dependencies: StoreDependencies): Promise<void> {
-  const installationId = await dependencies.keyValueStore.getItem(PENDING_ERASE_KEY);
-  if (installationId !== null) await eraseAllData(dependencies, installationId);
+/** `failedEraseId` is the installation id of an erase that failed in this process, if any. */
+export async function resumePendingErase(
+  dependencies: StoreDependencies,
+  failedEraseId: string | null,
+): Promise<void> {
+  const { keyValueStore } = dependencies;
+  const installationId = (await keyValueStore.getItem(PENDING_ERASE_KEY)) ?? failedEraseId;
+  if (installationId === null || hasNewerFormat(await keyValueStore.getAllKeys())) return;
+  await eraseAllData(dependencies, installationId);
 }

@@ -111,15 +111,26 @@ describe.each(['fail', 'stop'])('with a "%s" fault at each write, after a relaun
     }
   });
 
-  test('an interrupted edit of text and tags keeps its draft', async () => {
-    const draft = createDraft({ id: 'entry-0', body: 'Edited', signNames: ['teeth'] });
-    async function editEntry({ actions }) {
-      await actions.saveDraft(draft);
-      await actions.saveEntry(draft);
+  test.each([
+    ['a new entry', { id: 'entry-17' }],
+    ['an edit', { id: 'entry-0', body: 'Edited' }],
+    ['an edit that moves to another page', { id: 'entry-0', body: LONG_BODY }],
+  ])('%s is either saved with its signs or still a draft', async (_, fields) => {
+    const draft = createDraft({ ...fields, signNames: ['teeth'] });
+    async function editEntry(app) {
+      app.now += 1;
+      await app.actions.saveDraft(draft);
+      await app.actions.saveEntry(draft);
     }
     // The first run interrupts saveDraft itself.
     for (const { app } of (await runWithFaultAtEachWrite(editEntry, mode)).runs.slice(1)) {
-      expect((await app.relaunch()).state.drafts).toContainEqual(draft);
+      const relaunched = await app.relaunch();
+      const { entries, drafts } = relaunched.state;
+      const isSaved = entries.some(({ id, body }) => id === draft.id && body === draft.body);
+      expect(drafts).toEqual(
+        isSaved ? initialApp.state.drafts : [...initialApp.state.drafts, draft],
+      );
+      if (isSaved) expect(relaunched.getSignNames(draft.id)).toEqual(['teeth']);
     }
   });
 
@@ -177,6 +188,17 @@ describe('when storage is full', () => {
   test('deleting a night frees space for an entry', async () => {
     await app.actions.deleteNight('stored-night');
     await expect(app.actions.saveEntry(createDraft({ id: 'new-entry' }))).resolves.toBeUndefined();
+  });
+
+  test('deleting a night leaves no dangling row after a power cut at any write', async () => {
+    await app.actions.deleteNight('stored-night');
+    for (let writeOffset = 1; writeOffset <= app.storage.writeCount; writeOffset += 1) {
+      const interruptedApp = await initialApp.relaunch();
+      interruptedApp.storage.limits = app.storage.limits;
+      interruptedApp.storage.injectWriteFault(writeOffset, 'stop');
+      await Promise.allSettled([interruptedApp.actions.deleteNight('stored-night')]);
+      expect(findIntegrityViolations((await interruptedApp.relaunch()).storage)).toEqual([]);
+    }
   });
 
   test('all data can be deleted', async () => {

@@ -46,21 +46,31 @@ describe('entries', () => {
 
   test('an edit that fails to save adds no tag', async () => {
     await app.actions.saveEntry(createDraft());
-    // The writes are the sign, the tag and then the entry.
-    app.storage.injectWriteFault(3, 'fail');
+    // The writes are the draft, the sign, the tag and then the entry.
+    app.storage.injectWriteFault(4, 'fail');
     await expect(app.actions.saveEntry(createDraft({ signNames: ['sea'] }))).rejects.toThrow(
       'entries',
     );
     expect(app.getSignNames('entry')).toEqual([]);
   });
 
-  test('an entry linked to a start with no sleep moves to the night that follows it', async () => {
-    const emptyNight = createNight(app.state.settings.installationId, 'empty');
-    emptyNight.session.sleepMinutes = 0;
-    await app.deliverResult(emptyNight);
-    await app.actions.saveEntry(createDraft());
-    await app.deliverNight('slept');
-    expect(app.state.entries[0].sessionId).toBe('slept');
+  describe('an entry linked to a start with no sleep', () => {
+    beforeEach(async () => {
+      const emptyNight = createNight(app.state.settings.installationId, 'empty');
+      emptyNight.session.sleepMinutes = 0;
+      await app.deliverResult(emptyNight);
+      await app.actions.saveEntry(createDraft());
+      await app.deliverNight('slept');
+    });
+
+    test('moves to the night that follows it', () => {
+      expect(app.state.entries[0].sessionId).toBe('slept');
+    });
+
+    test('does not move back when an earlier draft is saved', async () => {
+      await app.actions.saveEntry(createDraft({ sessionId: 'empty' }));
+      expect(app.state.entries[0].sessionId).toBe('slept');
+    });
   });
 
   test('the dictation placeholder character is removed on save', async () => {
@@ -103,7 +113,7 @@ describe('entries', () => {
     const changedFields = Object.keys(app.state).filter(
       (field) => app.state[field] !== previousState[field],
     );
-    expect(changedFields).toEqual(['entries']);
+    expect(changedFields).toEqual(['entries', 'drafts', 'editDraftIds']);
   });
 });
 
@@ -181,6 +191,20 @@ describe('drafts', () => {
       await app.actions.saveDraft(draft);
       expect(readStoredRows(app.storage, 'drafts')).toEqual([]);
     });
+  });
+
+  test('an autosave of the untrimmed text leaves no draft after a save', async () => {
+    await app.actions.saveEntry(draft);
+    await app.actions.saveDraft({ ...draft, body: `${draft.body} ` });
+    expect(app.state.drafts).toEqual([]);
+  });
+
+  test('a sign that is typed again after its deletion is kept as a draft', async () => {
+    const taggedDraft = createDraft({ signNames: ['ocean'] });
+    await app.actions.saveEntry(taggedDraft);
+    await app.actions.deleteSign(getSignId('ocean'));
+    await app.actions.saveDraft(taggedDraft);
+    expect((await app.relaunch()).state.drafts).toEqual([taggedDraft]);
   });
 
   test('dictated text that arrives during a save is kept as a draft', async () => {

@@ -1,42 +1,43 @@
 import type { Database } from '@/src/storage/database';
 
 import type { ActionContext } from './actionContext';
+import { storeDraft } from './draftOperations';
 import { isExistingEntry, removeEntry, storeEntry } from './entryOperations';
-import { LateDraftGuard } from './lateDraftGuard';
 import { getSettings } from './queries';
 import { removeSign, renameOrMergeSign } from './signOperations';
 import type { AppActions } from './types';
 
 export function createJournalActions(context: ActionContext) {
   const { getConnection, isConnected } = context;
-  const lateDraftGuard = new LateDraftGuard();
   const deletedEntryIds = new Set<string>();
+
+  /** An existing entry's tags may be in any page. Its drafts wait too, to keep the call order. */
+  async function writeForEntry(
+    entryId: string,
+    operation: (database: Database) => Promise<void>,
+  ): Promise<void> {
+    const connection = getConnection();
+    return isExistingEntry(connection.database.tables, entryId)
+      ? connection.writeAfterHistory(operation)
+      : connection.write(operation);
+  }
 
   return {
     async saveDraft(draft) {
       if (!isConnected()) return;
-      const connection = getConnection();
-      await lateDraftGuard.writeUnlessLate(draft, () =>
-        connection.write(async ({ tables }) => {
-          // No editor is open before onboarding, so such a draft predates "Delete all data".
-          if (!getSettings(tables).disclaimerAccepted || deletedEntryIds.has(draft.id)) return;
-          await tables.drafts.saveRows([{ draft, isEdit: isExistingEntry(tables, draft.id) }]);
-        }),
-      );
+      await writeForEntry(draft.id, async ({ tables }) => {
+        // No editor is open before onboarding, so such a draft predates "Delete all data".
+        if (!getSettings(tables).disclaimerAccepted || deletedEntryIds.has(draft.id)) return;
+        await storeDraft(tables, draft);
+      });
     },
 
     async discardDraft(entryId) {
-      await getConnection().write(({ tables }) => tables.drafts.removeByIds([entryId]));
+      await writeForEntry(entryId, ({ tables }) => tables.drafts.removeByIds([entryId]));
     },
 
     async saveEntry(draft) {
-      const connection = getConnection();
-      const operation = ({ tables }: Database) => storeEntry(tables, draft, context);
-      // An existing entry's tags may be in any page.
-      const save = isExistingEntry(connection.database.tables, draft.id)
-        ? connection.writeAfterHistory(operation)
-        : connection.writeForDate(draft.date, operation);
-      await lateDraftGuard.trackEntrySave(draft, save);
+      await writeForEntry(draft.id, ({ tables }) => storeEntry(tables, draft, context));
     },
 
     async deleteEntry(entryId) {

@@ -85,6 +85,10 @@ test('the history load publishes fewer than ten times', async () => {
 test.each([
   ['a draft is saved', (app) => app.actions.saveDraft(createDraft())],
   ['a new entry is saved', (app) => app.actions.saveEntry(createDraft({ signNames: ['water'] }))],
+  [
+    'a backdated entry is saved',
+    (app) => app.actions.saveEntry(createDraft({ date: '2020-03-01' })),
+  ],
   ['last night is stored', (app) => app.deliverNight('night')],
   ['the newest report opens', (app) => app.actions.loadNightDetail(app.state.sessions[0].id)],
 ])('%s before the history has loaded', async (_, operation) => {
@@ -99,6 +103,24 @@ test('an entry saved during the history load joins the complete journal', async 
   await jest.runAllTimersAsync();
   const getIds = ({ state }) => state.entries.map(({ id }) => id);
   expect(getIds(app)).toEqual(['entry', ...getIds(loadedApp)]);
+});
+
+test('a backdated entry is linked to its night once the history has loaded', async () => {
+  const { id, date } = loadedApp.state.sessions.at(-1);
+  const app = await launchWithoutHistory();
+  await app.actions.saveEntry(createDraft({ date }));
+  await jest.runAllTimersAsync();
+  expect(app.state.entries.find((entry) => entry.id === 'entry').sessionId).toBe(id);
+});
+
+test('the later of two saves wins during the history load', async () => {
+  const app = await launchWithoutHistory();
+  await Promise.all([
+    app.actions.saveEntry(createDraft({ date: '2020-03-01', body: 'First' })),
+    app.actions.saveEntry(createDraft({ body: 'Second' })),
+    jest.runAllTimersAsync(),
+  ]);
+  expect(app.state.entries[0]).toMatchObject({ id: 'entry', body: 'Second' });
 });
 
 test('a restored draft of an entry that has not loaded yet updates that entry', async () => {

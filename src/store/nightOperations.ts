@@ -1,31 +1,21 @@
-import type { Calibration, NightResult, SleepSession } from '@/src/domain/nightRecords';
+import type { Calibration, NightResult } from '@/src/domain/nightRecords';
 import type { Database, Tables } from '@/src/storage/database';
 import { SINGLETON_ID } from '@/src/storage/schema';
 
-import { getSettings } from './queries';
+import { relinkEntries } from './entryLinks';
+import { getNewestPlan, getSettings } from './queries';
 
 async function saveCalibrationIfNewer(tables: Tables, calibration: Calibration): Promise<void> {
   const storedDate = tables.calibration.getRow(SINGLETON_ID)?.date ?? '';
   if ((calibration.date ?? '') >= storedDate) await tables.calibration.saveRows([calibration]);
 }
 
-/** A session with sleep also takes over the entries of an earlier start that recorded none. */
-function linkEntriesOfDate(tables: Tables, session: SleepSession): Promise<void> {
-  const canRelink = (sessionId: string) =>
-    session.sleepMinutes > 0 && tables.sessions.getRow(sessionId)?.sleepMinutes === 0;
-  const entries = tables.entries
-    .getRows()
-    .filter(
-      ({ date, sessionId }) =>
-        date === session.date && (sessionId === null || canRelink(sessionId)),
-    );
-  return tables.entries.saveRows(entries.map((entry) => ({ ...entry, sessionId: session.id })));
-}
-
 function isFromOtherInstallation(tables: Tables, night: NightResult): boolean {
   // Quarantined settings may hold the night's installationId.
   if (tables.settings.hasQuarantinedData()) return false;
-  return night.installationId !== getSettings(tables).installationId;
+  // The two ids can differ until `mergeRecoveredSettings` has run.
+  const knownIds = [getSettings(tables).installationId, getNewestPlan(tables)?.installationId];
+  return !knownIds.includes(night.installationId);
 }
 
 /** Idempotent. The session row is the commit point, so it follows the epochs and cues. */
@@ -40,7 +30,8 @@ export async function storeNight({ tables, epochs }: Database, night: NightResul
     await tables.sessions.saveRows([{ ...session, status: 'synced' }]);
   }
   // Also runs for a repeated delivery, because the first may have been interrupted here.
-  await linkEntriesOfDate(tables, session);
+  const entriesOfDate = tables.entries.getRows().filter(({ date }) => date === session.date);
+  await relinkEntries(tables, entriesOfDate);
 }
 
 export async function removeNightDetail(
@@ -59,19 +50,30 @@ export async function purgeDeletedNights(database: Database): Promise<void> {
     sessionId !== null && deletedSessions.hasRow(sessionId);
 
   const linkedEntries = entries.getRows().filter(({ sessionId }) => isDeleted(sessionId));
-  await entries.saveRows(linkedEntries.map((entry) => ({ ...entry, sessionId: null })));
+  await relinkEntries(database.tables, linkedEntries);
   await cueFeedback.removeWhere(({ sessionId }) => isDeleted(sessionId));
   await sessions.removeWhere(({ id }) => isDeleted(id));
   await removeNightDetail(database, isDeleted);
 }
 
-/** The tombstone is the commit point. */
+/** Marks every session that is referenced but absent as deleted. Requires every session row. */
+export function addMissingTombstones(tables: Tables): Promise<void> {
+  const { cueFeedback, deletedSessions, entries, sessions } = tables;
+  const absentIds = new Set<string>();
+  for (const { sessionId } of [...entries.getRows(), ...cueFeedback.getRows()]) {
+    if (sessionId !== null && !sessions.hasRow(sessionId)) absentIds.add(sessionId);
+  }
+  return deletedSessions.addMissingRows(Array.from(absentIds, (id) => ({ id })));
+}
+
+/** The commit point is the tombstone or, if storage is full, the removal of the session's row. */
 export async function removeNight(database: Database, sessionId: string): Promise<void> {
   const saveTombstone = () => database.tables.deletedSessions.saveRows([{ id: sessionId }]);
   try {
     await saveTombstone();
   } catch {
-    // Deleting a night must work when storage is full; its epochs free enough space.
+    await database.tables.sessions.removeByIds([sessionId]);
+    // The epochs free enough space for the tombstone.
     await database.epochs.removeWhere((id) => id === sessionId);
     await saveTombstone();
   }

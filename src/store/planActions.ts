@@ -1,8 +1,9 @@
 import type { SessionPlan, Settings } from '@/src/domain/records';
 
 import type { ActionContext } from './actionContext';
-import { appendPlans, saveOnboarding } from './planOperations';
+import { appendPlans } from './planOperations';
 import { getNewestPlan, getSettings } from './queries';
+import { saveOnboarding } from './settingsOperations';
 import type { AppActions } from './types';
 
 // `watchLink` is called outside `write`: the link may itself be waiting for a night to be written.

@@ -7,13 +7,6 @@ import type { PlanInput } from './types';
 
 export type NewPlan = PlanInput & Pick<SessionPlan, 'id' | 'createdAt'>;
 
-/** Keeps an existing `installationId`. */
-export function saveOnboarding(tables: Tables, createId: () => string): Promise<void> {
-  const settings = getSettings(tables);
-  const installationId = settings.installationId ?? createId();
-  return tables.settings.saveRows([{ ...settings, disclaimerAccepted: true, installationId }]);
-}
-
 /** Stores `newPlans` with consecutive `sequence` values, so the last becomes the newest plan. */
 export async function appendPlans(
   tables: Tables,

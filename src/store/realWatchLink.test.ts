@@ -1,5 +1,6 @@
 import { TestSystem } from '@/dev/link/testSystem';
 import { addSampleData } from '@/dev/sampleData/addSampleData';
+import { readStoredRows } from '@/dev/storage/inspectStorage';
 import { PLAN_INPUT } from '@/dev/storage/recordFactories';
 
 import { createAppStore } from './createAppStore';
@@ -48,6 +49,46 @@ test('deleting all data clears both devices after a power cut at any write but t
     expect(await system.storage.getAllKeys()).toEqual([]);
     expect(getWatchText(system)).not.toContain('First intention');
   }
+});
+
+describe('after a deletion of all data in which every setItem failed', () => {
+  let system;
+  let actions;
+  beforeEach(async () => {
+    ({ system, actions } = await launchWithPlanOnWatch());
+    const setItem = jest.spyOn(system.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+    await expect(actions.deleteAllData()).rejects.toThrow('disk full');
+    setItem.mockRestore();
+  });
+
+  test('a retry erases the watch', async () => {
+    await actions.loadData();
+    await system.advanceMinutes(1);
+    expect(getWatchText(system)).not.toContain('First intention');
+  });
+
+  test('a second deletion after a relaunch erases the watch', async () => {
+    await (await launchPhone(system)).deleteAllData();
+    await system.advanceMinutes(1);
+    expect(getWatchText(system)).not.toContain('First intention');
+  });
+});
+
+test('the link state of a newer format is not overwritten', async () => {
+  const { system } = await launchWithPlanOnWatch();
+  await system.storage.setItem('dreamwick/data/format/2', 'true');
+  await system.storage.setItem('dreamwick/link', '{"version":2}');
+  await launchPhone(system);
+  expect(system.storage.getSnapshot()['dreamwick/link']).toBe('{"version":2}');
+});
+
+test('a night is stored while the link state is unreadable', async () => {
+  const { system } = await launchWithPlanOnWatch();
+  system.storage.unreadableKeys.add('dreamwick/link');
+  await launchPhone(system);
+  system.recordNight();
+  await system.advanceMinutes(20);
+  expect(readStoredRows(system.storage, 'sessions')).toHaveLength(1);
 });
 
 test('the watch accepts a plan that is sent after sample data was added', async () => {

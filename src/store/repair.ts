@@ -1,17 +1,25 @@
 import { type Database, savePageDates } from '@/src/storage/database';
+import { removeObsoleteDismissals } from '@/src/storage/quarantine';
 
-import { purgeDeletedNights, removeNightDetail } from './nightOperations';
+import { repairOutdatedDrafts } from './draftOperations';
+import { relinkEntries } from './entryLinks';
+import { addMissingTombstones, purgeDeletedNights, removeNightDetail } from './nightOperations';
+import { mergeRecoveredSettings } from './settingsOperations';
 import { mergeDuplicateSigns } from './signOperations';
 
-/** Completes or undoes multi-key operations that were interrupted. Requires the full history. */
-export async function repairInterruptedWrites(database: Database): Promise<void> {
-  const { drafts, entries, entryTags, sessions, signs } = database.tables;
+/**
+ * Completes or undoes multi-key operations that were interrupted, and reconciles pages that have
+ * become readable again. Requires the full history.
+ */
+export async function repairDatabase(database: Database): Promise<void> {
+  const { tables } = database;
+  const { drafts, entries, entryTags, sessions, signs } = tables;
   await entries.removeSupersededRows();
-  await purgeDeletedNights(database);
 
   // A row is an orphan only if its parent cannot be among quarantined data.
   if (!sessions.hasQuarantinedData()) {
     await removeNightDetail(database, (sessionId) => !sessions.hasRow(sessionId));
+    await addMissingTombstones(tables);
   }
   if (!entries.hasQuarantinedData()) {
     await drafts.removeWhere(({ draft, isEdit }) => isEdit && !entries.hasRow(draft.id));
@@ -21,6 +29,12 @@ export async function repairInterruptedWrites(database: Database): Promise<void>
       (!entries.hasRow(entryId) && !entries.hasQuarantinedData()) ||
       (!signs.hasRow(signId) && !signs.hasQuarantinedData()),
   );
-  await mergeDuplicateSigns(database.tables);
+
+  await purgeDeletedNights(database);
+  await relinkEntries(tables, entries.getRows());
+  await mergeDuplicateSigns(tables);
+  await repairOutdatedDrafts(tables);
+  await mergeRecoveredSettings(tables);
+  await removeObsoleteDismissals(database);
   await savePageDates(database);
 }

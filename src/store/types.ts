@@ -37,6 +37,8 @@ export interface AppState {
   signs: readonly DreamSign[];
   signIdsByEntryId: SignIdsByEntryId;
   drafts: readonly EntryDraft[];
+  /** The drafts that change a saved entry. */
+  editDraftIds: ReadonlySet<string>;
   /** By time of day. */
   reminders: readonly Reminder[];
   /** Newest first. */
@@ -73,7 +75,7 @@ export interface AppActions {
   deleteNight(sessionId: string): Promise<void>;
   saveCueAnswer(sessionId: string, answer: CueAnswer): Promise<void>;
   setNoRecall(date: CalendarDate, isMarked: boolean): Promise<void>;
-  /** Ignored during a successful `saveEntry`, if it equals the saved draft, and after a deletion. */
+  /** Keeps no draft that equals its saved entry, or whose entry was deleted. */
   saveDraft(draft: EntryDraft): Promise<void>;
   /** Applied in call order with `saveDraft`. */
   discardDraft(entryId: string): Promise<void>;
@@ -90,7 +92,7 @@ export interface AppActions {
   deleteReminder(reminderId: string): Promise<void>;
   /** Inserts or replaces by `id`, so a round can be saved after each play. */
   saveTrainingSession(trainingSession: TrainingSession): Promise<void>;
-  /** Clears every key, cancels reminders and erases the watch. A failure sets `loadStatus` to `failed`. */
+  /** Clears every key, cancels reminders and erases the watch. A failure sets `loadStatus` to `eraseFailed`. */
   deleteAllData(): Promise<void>;
 }
 

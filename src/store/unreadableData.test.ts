@@ -23,10 +23,14 @@ function launchWithValue(name, value) {
   );
 }
 
-function launchWithReadFault(...names) {
-  const storage = new MemoryKeyValueStore(initialApp.storage.getSnapshot());
+function relaunchWithReadFault(app, ...names) {
+  const storage = new MemoryKeyValueStore(app.storage.getSnapshot());
   for (const name of names) storage.unreadableKeys.add(getKey(name));
   return launchApp(storage);
+}
+
+function launchWithReadFault(...names) {
+  return relaunchWithReadFault(initialApp, ...names);
 }
 
 function deliverNewNight(app) {
@@ -169,4 +173,73 @@ test('the plan counter continues when the plans are unreadable', async () => {
   const app = await launchWithReadFault('plans');
   await app.actions.sendPlan(PLAN_INPUT);
   expect(app.sentPlans).toMatchObject([{ sequence: 2 }]);
+});
+
+describe('after a dismissed notice, an unreadable key is reported', () => {
+  test('if the notice was for an invalid row of that key', async () => {
+    const app = await launchWithValue('entries', JSON.stringify([42, createEntry()]));
+    await app.actions.dismissQuarantineNotice();
+    expect((await relaunchWithReadFault(app, 'entries')).state.quarantinedCount).toBe(1);
+  });
+
+  test('if the key was readable in between', async () => {
+    const app = await launchWithReadFault('entries');
+    await app.actions.dismissQuarantineNotice();
+    const recoveredApp = await app.relaunch();
+    expect((await relaunchWithReadFault(recoveredApp, 'entries')).state.quarantinedCount).toBe(1);
+  });
+});
+
+describe('when unreadable settings force a second onboarding', () => {
+  let originalSettings;
+  let app;
+  beforeEach(async () => {
+    const firstRun = await launchOnboardedApp();
+    await firstRun.actions.updateSettings({ rhythm: 'C', intention: 'My own words' });
+    originalSettings = firstRun.state.settings;
+    app = await relaunchWithReadFault(firstRun, 'settings');
+    await app.actions.completeOnboarding();
+  });
+
+  test('the original settings return, with the changes made since', async () => {
+    await app.actions.updateSettings({ appearance: 'dark' });
+    expect((await app.relaunch()).state.settings).toEqual({
+      ...originalSettings,
+      appearance: 'dark',
+    });
+  });
+
+  test('the new installation id stays if a plan was sent with it', async () => {
+    await app.actions.sendPlan(PLAN_INPUT);
+    const { installationId } = app.state.settings;
+    expect((await app.relaunch()).state.settings.installationId).toBe(installationId);
+  });
+
+  test('a recovered field can be set to its default again', async () => {
+    const recoveredApp = await app.relaunch();
+    await recoveredApp.actions.updateSettings({ rhythm: 'A' });
+    expect((await recoveredApp.relaunch()).state.settings.rhythm).toBe('A');
+  });
+});
+
+test('a draft that was unreadable while its entry was saved returns under its own id', async () => {
+  const firstRun = await launchOnboardedApp();
+  await firstRun.actions.saveEntry(createDraft());
+  await firstRun.actions.saveDraft(createDraft({ body: 'Older edit' }));
+  const app = await relaunchWithReadFault(firstRun, 'drafts');
+  app.now += 1;
+  await app.actions.saveEntry(createDraft({ body: 'Newer edit' }));
+
+  expect((await app.relaunch()).state.drafts).toMatchObject([
+    { id: expect.not.stringMatching(/^entry$/), body: 'Older edit' },
+  ]);
+});
+
+test('an entry saved while the sessions were unreadable is linked afterwards', async () => {
+  const app = await launchWithReadFault('sessions');
+  await app.actions.saveEntry(createDraft({ id: 'new-entry' }));
+  expect((await app.relaunch()).state.entries[1]).toMatchObject({
+    id: 'new-entry',
+    sessionId: 'night',
+  });
 });
