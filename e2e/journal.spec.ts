@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/simulatorDriver';
-import { failAppWrites } from './support/storageFaults';
+import { failAppWrites, relaunchWithUnreadableKey } from './support/storageFaults';
 
 const BODY_FIELD = 'What happened?';
 
@@ -77,6 +77,50 @@ test('unsaved changes to a saved dream are restored and can be discarded', async
 
   await app.openTab('Journal');
   await expect(getButton(app.phone, /^Harbour.*Boats$/)).toBeVisible();
+});
+
+test.describe('with a draft of an unreadable dream', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.addDream({ body: 'Boats' });
+    await app.pressButton(/^Boats/);
+    await app.getField(BODY_FIELD).fill('Gulls');
+    await relaunchWithUnreadableKey(app.page, 'dreamwick/data/entries');
+  });
+
+  test('"Catch a dream" starts a separate dream', async ({ app }) => {
+    await app.pressButton('Catch a dream');
+
+    await expect(app.getField(BODY_FIELD)).toHaveValue('');
+  });
+
+  test('the draft does not open as a new dream', async ({ app }) => {
+    await app.pressButton(/^Gulls.*Draft/);
+
+    await app.expectText('This dream can’t be found');
+  });
+});
+
+test('a sign that is too long is still refused in a restored draft', async ({ app }) => {
+  await app.pressButton('Catch a dream');
+  await app.getField('Find or add a sign').fill('x'.repeat(45));
+  await app.pressButton('Back');
+
+  await app.pressButton('Catch a dream');
+
+  await app.expectText('15 characters too long');
+});
+
+test('a failed autosave is repeated when the app returns to the foreground', async ({ app }) => {
+  await app.pressButton('Catch a dream');
+  const restoreWrites = await failAppWrites(app.page);
+  await app.getField(BODY_FIELD).fill('A whale in the kitchen');
+  await app.expectText('Your draft can’t be kept');
+  await app.setVisibility('hidden');
+  await restoreWrites();
+
+  await app.setVisibility('visible');
+
+  await expect.poll(async () => JSON.stringify(await app.readAppStorage())).toContain('A whale');
 });
 
 test('autosave never rewrites or remounts the focused field', async ({ app }) => {

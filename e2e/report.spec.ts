@@ -145,6 +145,22 @@ test('a watch taken off the wrist leaves a gap, and the report gives that as the
   await app.expectText('No reading');
 });
 
+test('a heart-rate curve with a gap between readings draws', async ({ app }) => {
+  await app.selectControlOption('Force light');
+  await app.startNight();
+  await app.pressControl('+1 h', 2);
+  await app.selectControlOption('Off the wrist');
+  await app.pressControl('+1 h', 2);
+  await app.selectControlOption('Force light');
+  await app.pressControl('Morning');
+
+  await app.openLastReport();
+
+  const chart = app.phone.getByLabel(/^Heart rate/);
+  await expect(chart).toBeVisible();
+  expect(await chart.innerHTML()).not.toContain('NaN');
+});
+
 test('trends draw a single night with no dreaming', async ({ app }) => {
   await app.selectControlOption('Force light');
   await app.startNight();
@@ -154,4 +170,27 @@ test('trends draw a single night with no dreaming', async ({ app }) => {
   await app.openTab('Trends');
 
   await expect(app.phone.getByLabel('Dreaming minutes over 1 night: from 0 to 0')).toBeVisible();
+});
+
+test('an editor that a report opened does not link to a second report', async ({ app }) => {
+  await app.pressControl('+1 h');
+  await app.pressControl('+10 min');
+  await app.startNight();
+  await app.stopNight();
+  await app.addDream({ title: 'Harbour' });
+  await app.pressButton(/^Harbour/);
+  // The draft keeps the link to the empty start, while the saved dream moves to the real night.
+  await app.getField('What happened?').fill('Boats');
+  await app.pressButton('Back');
+  await app.pressWatchButton('Done');
+  await app.pressWatchButton('Start');
+  await expect(getButton(app.watch, 'Hold to stop')).toBeVisible();
+  await app.pressControl('Morning');
+  await app.openTab('Home');
+  await app.openLastReport();
+
+  await app.pressButton(/^Harbour/);
+
+  await app.expectText('Unsaved changes restored');
+  await expect(app.phone.getByText('That night')).toHaveCount(0);
 });

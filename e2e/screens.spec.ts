@@ -59,7 +59,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await app.page.goto('/nights');
       await auditScreen(app, 'nights-empty', 'No nights yet');
       await app.page.goto('/nights/deleted');
-      await auditScreen(app, 'night-deleted', 'This night is gone');
+      await auditScreen(app, 'night-deleted', 'This night can’t be found');
       await relaunchWithStalledHistory(app.page, '/trends');
       await auditScreen(app, 'trends-loading', 'Opening your journal');
     });

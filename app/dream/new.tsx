@@ -6,6 +6,7 @@ import { EditorScreen } from '@/components/editor/EditorScreen';
 import { createEmptyDraft } from '@/src/domain/entryDrafts';
 import { useAppStore } from '@/src/hooks/useAppStore';
 import { useToday } from '@/src/hooks/useClock';
+import { isDraftOfSavedEntry } from '@/src/store/selectors';
 
 /** Resumes `draftId`, or starts a dream for today or a report's night, resuming that date's unfinished one. */
 export default function NewDreamRoute() {
@@ -17,15 +18,14 @@ export default function NewDreamRoute() {
   const today = useToday();
 
   const [baseline] = useState(() => {
-    const { sessions, entries, drafts, cueAnswerBySessionId } = store.state.getState();
+    const state = store.state.getState();
+    const { sessions, drafts, cueAnswerBySessionId } = state;
     const session = sessions.find(({ id }) => id === fromSessionId);
     // A night that ended before midnight has tomorrow's date, which an entry may not have.
     const date = session && session.date < today ? session.date : today;
+    const newDrafts = drafts.filter(({ id }) => !isDraftOfSavedEntry(state, id));
     const unfinishedDraft =
-      drafts.find(({ id }) => id === draftId) ??
-      drafts.find(
-        (candidate) => candidate.date === date && !entries.some(({ id }) => id === candidate.id),
-      );
+      newDrafts.find(({ id }) => id === draftId) ?? newDrafts.find((draft) => draft.date === date);
     const emptyDraft = createEmptyDraft(
       unfinishedDraft ?? { id: randomUUID(), date, sessionId: session?.id ?? null },
     );

@@ -16,11 +16,11 @@ export function LinkedNightSection({ control, fromSessionId }: LinkedNightSectio
   const [entryId, sessionId] = useWatch({ control, name: ['id', 'sessionId'] });
   const sessions = useAppState((state) => state.sessions);
   const session = sessions.find(({ id }) => id === sessionId);
-  if (!session) return null;
+  // An editor that a report opened pushes no other report, so one entry never has two editors.
+  if (!session || (fromSessionId && fromSessionId !== session.id)) return null;
 
-  // A report and its dream return to each other, so one entry never has two editors in the stack.
   const openReport = () =>
-    session.id === fromSessionId
+    fromSessionId
       ? navigateBack()
       : router.push({ pathname: '/nights/[id]', params: { id: session.id, fromEntryId: entryId } });
 

@@ -7,6 +7,7 @@ import { createPreview } from '@/src/domain/entryDrafts';
 import { useAppState, useAppStore } from '@/src/hooks/useAppStore';
 import { useToday } from '@/src/hooks/useClock';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
+import { isDraftOfSavedEntry } from '@/src/store/selectors';
 
 // These cards stay mounted under the editor, so they select only what they show and skip most keystrokes.
 
@@ -28,7 +29,7 @@ function DraftCard({ draftId }: { draftId: string }) {
   if (!summary) return null;
 
   function openDraft() {
-    const isSaved = store.state.getState().entries.some(({ id }) => id === draftId);
+    const isSaved = isDraftOfSavedEntry(store.state.getState(), draftId);
     router.navigate(
       isSaved ? `/dream/${draftId}` : { pathname: '/dream/new', params: { draftId } },
     );

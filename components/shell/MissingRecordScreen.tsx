@@ -26,8 +26,8 @@ export function MissingRecordScreen({ recordName }: { recordName: string }) {
   if (isHistoryReady) {
     return (
       <NotFoundScreen
-        title={`This ${recordName} is gone`}
-        message="It was deleted, or the link is out of date."
+        title={`This ${recordName} can’t be found`}
+        message="It was deleted, or it couldn’t be read this time."
       />
     );
   }

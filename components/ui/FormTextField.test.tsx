@@ -19,6 +19,17 @@ function DreamForm({ colors }) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+test('typed text is not written back to the native field', async () => {
+  const renderer = await act(async () => create(<DreamForm colors={DARK_COLORS} />));
+  const input = renderer.root.findByType(TextInput);
+
+  await act(async () => input.props.onChangeText('I was flying'));
+  await act(() => jest.runAllTimersAsync());
+
+  const { value, defaultValue } = input.props;
+  expect({ value, defaultValue }).toEqual({ value: undefined, defaultValue: 'I was' });
+});
+
 test('a theme change right after a keystroke passes that text to the native field', async () => {
   const renderer = await act(async () => create(<DreamForm colors={DARK_COLORS} />));
   const input = renderer.root.findByType(TextInput);

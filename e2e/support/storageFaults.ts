@@ -52,3 +52,16 @@ export async function relaunchWithStalledHistory(page: Page, path: string) {
   });
   await page.goto(path);
 }
+
+/** Relaunches at Home. Reading `key` throws from then on. */
+export async function relaunchWithUnreadableKey(page: Page, key: string) {
+  await page.addInitScript((unreadableKey) => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (requestedKey) {
+      if (requestedKey === unreadableKey)
+        throw new Error(`injected fault: cannot read key "${requestedKey}"`);
+      return getItem.call(this, requestedKey);
+    };
+  }, key);
+  await page.goto('/');
+}

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { UseFormSubscribe } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { areDraftsEqual, convertFormToDraft } from '@/src/domain/entryDrafts';
@@ -15,7 +15,7 @@ const AUTOSAVE_DELAY_MS = 0;
 
 /** Stores every change of the form as a draft, and removes the draft when the form equals `baseline`. */
 export function useDraftAutosave(
-  subscribeToForm: UseFormSubscribe<EntryFormValues>,
+  { getValues, subscribe: subscribeToForm }: UseFormReturn<EntryFormValues>,
   baseline: EntryDraft,
 ): { hasAutosaveFailed: boolean } {
   const { saveDraft, discardDraft } = useAppActions();
@@ -40,8 +40,16 @@ export function useDraftAutosave(
     [subscribeToForm, scheduleWrite],
   );
 
-  // Timers may not fire again once the app has left the foreground.
-  useEffect(() => subscribeToAppState(() => void scheduleWrite.flush()), [scheduleWrite]);
+  useEffect(
+    () =>
+      subscribeToAppState(() => {
+        // The user may have left the app to free storage space.
+        if (hasAutosaveFailed) void scheduleWrite(getValues());
+        // Timers may not fire again once the app has left the foreground.
+        void scheduleWrite.flush();
+      }),
+    [getValues, hasAutosaveFailed, scheduleWrite],
+  );
 
   return { hasAutosaveFailed };
 }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { convertDraftToForm } from '@/src/domain/entryDrafts';
 import { createEntryFormSchema } from '@/src/domain/inputRules';
 import type { EntryDraft } from '@/src/domain/records';
 
@@ -19,9 +20,9 @@ export function useEntryForm(baseline: EntryDraft) {
   );
   const form = useForm({
     resolver: zodResolver(createEntryFormSchema(today, baseline.date)),
-    defaultValues: { ...(restoredDraft ?? baseline), pendingSignName: '' },
+    defaultValues: convertDraftToForm(restoredDraft ?? baseline),
   });
-  const { hasAutosaveFailed } = useDraftAutosave(form.subscribe, baseline);
+  const { hasAutosaveFailed } = useDraftAutosave(form, baseline);
 
   return { form, isDraftRestored: restoredDraft !== undefined, hasAutosaveFailed };
 }
