@@ -146,11 +146,21 @@ describe('plans', () => {
     const snapshot = storage.getSnapshot();
     storage.unreadableKeys.add(LINK_STATE_KEY);
 
-    await expect(system.launchPhone().watchLink.erase(installationId)).rejects.toThrow(
-      'read fault',
-    );
+    await system.launchPhone().watchLink.sendPlan({ ...DEFAULT_PLAN, sequence: 2 });
 
     expect(storage.getSnapshot()).toEqual(snapshot);
+  });
+
+  test('a plan reaches the watch after a failed read of the state', async () => {
+    const { system, storage, watch } = await launchWithPlan();
+    storage.unreadableKeys.add(LINK_STATE_KEY);
+
+    await system
+      .launchPhone()
+      .watchLink.sendPlan({ ...DEFAULT_PLAN, sequence: 2, intention: 'Second' });
+    await waitUntilIdle();
+
+    expect(watch.getScreenText()).toContain('Second');
   });
 });
 
@@ -227,6 +237,16 @@ describe('results', () => {
 });
 
 describe('erase', () => {
+  test('it removes an unreadable key', async () => {
+    const { system, storage } = await launchWithPlan();
+    storage.unreadableKeys.add(LINK_STATE_KEY);
+
+    await system.launchPhone().watchLink.erase(installationId);
+    await waitUntilIdle();
+
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+
   test('after the acknowledgement the key is gone and stays gone', async () => {
     const { system, link, watch, storage } = await launchWithPlan();
 

@@ -72,9 +72,7 @@ export function createWatchLink({ transport, keyValueStore, clock }: WatchLinkOp
 
   /** Returns false if the night must wait for a subscriber. */
   async function deliverNight(night: NightResult): Promise<boolean> {
-    // An unreadable state must not block a night; the subscriber also checks `installationId`.
-    const state = await readState().catch(() => null);
-    if (state?.pendingEraseIds.includes(night.installationId)) return true;
+    if ((await readState()).pendingEraseIds.includes(night.installationId)) return true;
     if (!resultsCallback) return false;
 
     await resultsCallback(night);

@@ -33,6 +33,9 @@ const EMPTY_STATE: LinkState = {
   lastMessageAt: null,
 };
 
+/** Replaces an unreadable state. The watch's reply to the next plan lists the installations it holds. */
+const RECOVERY_STATE: LinkState = { ...EMPTY_STATE, hasSentPlan: true };
+
 export interface LinkStateStore {
   readState(): Promise<LinkState>;
   /** Saves the result of `update` and returns it. If the write fails, the state is unchanged. */
@@ -41,9 +44,7 @@ export interface LinkStateStore {
 
 function decodeState(text: string | null): LinkState {
   if (text === null) return EMPTY_STATE;
-  // An unreadable value is recovered from the watch's reply to the next plan, which lists the
-  // installations that it still holds.
-  return parseJson(text, linkStateSchema) ?? { ...EMPTY_STATE, hasSentPlan: true };
+  return parseJson(text, linkStateSchema) ?? RECOVERY_STATE;
 }
 
 /** Without a plan only the pending erase ids are stored, and without those nothing is. */
@@ -56,11 +57,18 @@ function encodeState(state: LinkState): string | null {
 export function createLinkStateStore(keyValueStore: KeyValueStore): LinkStateStore {
   const mutex = new Mutex();
   let cachedState: LinkState | null = null;
+  /** After a failed read, the stored value is kept until an erase replaces it. */
+  let isMemoryOnly = false;
 
   async function loadState(): Promise<LinkState> {
     if (cachedState) return cachedState;
     assertSupportedFormat(await keyValueStore.getAllKeys());
-    cachedState = decodeState(await keyValueStore.getItem(LINK_STATE_KEY));
+    try {
+      cachedState = decodeState(await keyValueStore.getItem(LINK_STATE_KEY));
+    } catch {
+      cachedState = RECOVERY_STATE;
+      isMemoryOnly = true;
+    }
     return cachedState;
   }
 
@@ -76,7 +84,8 @@ export function createLinkStateStore(keyValueStore: KeyValueStore): LinkStateSto
         const previousState = await loadState();
         const nextState = update(previousState);
         const text = encodeState(nextState);
-        if (text !== encodeState(previousState)) await writeText(text);
+        if (nextState.pendingEraseIds.length > 0) isMemoryOnly = false;
+        if (!isMemoryOnly && text !== encodeState(previousState)) await writeText(text);
         cachedState = nextState;
         return nextState;
       }),
