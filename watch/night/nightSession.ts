@@ -25,6 +25,8 @@ import {
 
 /** An epoch stays open this long after its end, because readings arrive after they are taken. */
 const READING_DELAY_MS = 3 * SECOND_MS;
+/** An epoch stays open up to this long for a late accelerometer batch. */
+const MAX_MOTION_DELAY_MS = 15 * SECOND_MS;
 /** An epoch that closes later than this no longer describes the sleeper, and plays no cue. */
 const MAX_CUE_DELAY_MS = 15 * SECOND_MS;
 /** A wake buzz that fell due while the program was not running still plays within this time. */
@@ -145,7 +147,9 @@ export function createNightSession(options: NightSessionOptions): NightSession {
     advanceNight() {
       if (state.schedule.wbtbAt !== null) playBuzzIfDue('wbtb', state.schedule.wbtbAt);
       if (plan.wakeAlarmEnabled) playBuzzIfDue('alarm', state.schedule.wakeAt);
-      if (closeEpochs(nowAt - READING_DELAY_MS)) playCueIfDue();
+      const isMotionLate = assembler.peekEpoch().activityCounts.at(-1) === null;
+      const delayMs = isMotionLate ? MAX_MOTION_DELAY_MS : READING_DELAY_MS;
+      if (closeEpochs(nowAt - delayMs)) playCueIfDue();
       practice.advancePractice(device.monotonicMs);
     },
     handlePress(buttonId) {

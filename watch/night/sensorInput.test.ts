@@ -59,7 +59,7 @@ test('the same vibration just after the cue is an awakening', () => {
   expect(watch.finishNight(92).cues).toMatchObject([{ outcome: 'woke' }]);
 });
 
-test.each([{ rateHz: 25 }, { rateHz: 100 }, { delayS: 4 }])(
+test.each([{ rateHz: 25 }, { rateHz: 100 }, { delayS: 4 }, { delayS: 12 }])(
   'raw readings with %j still give a cue',
   (options) => {
     const watch = runUntilMinute88();
@@ -70,16 +70,33 @@ test.each([{ rateHz: 25 }, { rateHz: 100 }, { delayS: 4 }])(
   },
 );
 
-test.each([{ rateHz: 1 }, { getZ: () => NaN }, { delayS: 60 }, { delayS: -60 }])(
-  'raw readings with %p give gaps and no cue',
-  (options) => {
-    const watch = runUntilMinute88();
+test.each([
+  { rateHz: 1 },
+  { rateHz: 10 },
+  { getZ: () => NaN },
+  { delayS: 20 },
+  { delayS: 60 },
+  { delayS: -60 },
+])('raw readings with %p give gaps and no cue', (options) => {
+  const watch = runUntilMinute88();
 
-    sendRawTicks(watch, { durationS: 240, ...options });
+  sendRawTicks(watch, { durationS: 240, ...options });
 
-    expect(watch.finishNight(92).session).toMatchObject({ remMinutes: 88, cueCount: 0 });
-  },
-);
+  expect(watch.finishNight(92).session).toMatchObject({ remMinutes: 88, cueCount: 0 });
+});
+
+test('movement in a late batch counts in its own epoch', () => {
+  const watch = runUntilMinute88();
+  const isMoving = (sampleMs) => sampleMs >= 89.9 * 60_000 && sampleMs < 90 * 60_000;
+
+  sendRawTicks(watch, {
+    durationS: 240,
+    delayS: 12,
+    getZ: (sampleMs) => (isMoving(sampleMs) ? -1 + Math.sin(sampleMs / 25) : -1),
+  });
+
+  expect(getEpochAtMinute(watch.finishNight(92), 89.5).motion).toBeGreaterThan(0.5);
+});
 
 test.each([
   { hrBpm: NaN },

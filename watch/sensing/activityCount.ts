@@ -14,6 +14,8 @@ const WINDOW_SAMPLE_COUNT = SPAN_SAMPLE_COUNT + 2 * PADDING_SAMPLE_COUNT;
 
 /** A longer interval is a dropout: interpolation would report movement in it as stillness. */
 const MAX_SAMPLE_INTERVAL_MS = 125;
+/** A longer interval aliases the upper edge of the 3 to 11 Hz band. */
+const NYQUIST_INTERVAL_MS = 45;
 const MAX_ACCELERATION_G = 32;
 
 // The count of Walch et al. (2019), on which the stage estimator is trained.
@@ -40,7 +42,7 @@ export interface ActivityCounter {
   cancelMasks(afterMs: number): void;
 }
 
-/** Interpolates one window at 50 Hz. Returns null if dropouts cover more than half of it. */
+/** Interpolates one window at 50 Hz. Returns null if over half of it is missing or undersampled. */
 function resampleWindow({ monotonicMs, z }: Samples, startMs: number): number[] | null {
   const values: number[] = [];
   const lastIndex = z.length - 1;
@@ -57,7 +59,7 @@ function resampleWindow({ monotonicMs, z }: Samples, startMs: number): number[] 
     let value = z[index];
     if (sampleMs <= gridMs && intervalMs <= MAX_SAMPLE_INTERVAL_MS) {
       value += ((z[index + 1] - value) * (gridMs - sampleMs)) / intervalMs;
-      coveredCount++;
+      if (intervalMs <= NYQUIST_INTERVAL_MS) coveredCount++;
     }
     values[gridIndex] = value - gravityZ;
   }
@@ -103,10 +105,13 @@ export function createActivityCounter(originMs: number): ActivityCounter {
     const counts: ActivityCount[] = [];
     while (originMs + (spanIndex + 1) * ACTIVITY_SPAN_MS <= untilMs) {
       const spanStartMs = originMs + spanIndex * ACTIVITY_SPAN_MS;
+      const spanEndMs = spanStartMs + ACTIVITY_SPAN_MS;
       spanIndex++;
       discardSamplesBefore(spanStartMs - PADDING_MS);
       // Skips the many empty spans before a relaunch without resampling each.
-      if (bufferedMs.length < 2 || bufferedMs[1] > spanStartMs + ACTIVITY_SPAN_MS) continue;
+      if (bufferedMs.length < 2 || bufferedMs[1] > spanEndMs) continue;
+      // The rest of the span may be in a late batch.
+      if (previousMs < spanEndMs - PADDING_MS) continue;
 
       const values = resampleWindow(
         { monotonicMs: bufferedMs, z: bufferedZ },
@@ -114,7 +119,7 @@ export function createActivityCounter(originMs: number): ActivityCounter {
       );
       if (!values) continue;
       applyBandPassFilter(values);
-      counts.push({ monotonicMs: spanStartMs + ACTIVITY_SPAN_MS, count: computeCount(values) });
+      counts.push({ monotonicMs: spanEndMs, count: computeCount(values) });
     }
     return counts;
   }

@@ -27,6 +27,7 @@ export function computeMotion(signals: EpochSignals): number | null {
   return count === 0 ? null : sum / (sum + MOTION_HALF_COUNT);
 }
 
+/** One missing activity count makes a gap, because movement in its span would pass for stillness. */
 export function isGap(signals: EpochSignals): boolean {
-  return computeMeanHeartRate(signals) === null || computeMotion(signals) === null;
+  return computeMeanHeartRate(signals) === null || signals.activityCounts.includes(null);
 }
