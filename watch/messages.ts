@@ -52,7 +52,11 @@ function decodeMessage<Message>(body: string, schema: z.ZodType<Message>): Decod
     return { ok: false, error: `body length ${body.length} exceeds ${MESSAGE_MAX_LENGTH}` };
   }
   try {
-    return { ok: true, message: schema.parse(envelopeSchema.parse(JSON.parse(body)).message) };
+    const { message } = envelopeSchema.parse(JSON.parse(body));
+    // `validate` stops at the first issue, whereas `parse` describes every invalid array element.
+    if (!z.validate(schema, message))
+      return { ok: false, error: 'body.message does not match its schema' };
+    return { ok: true, message: schema.parse(message) };
   } catch (error) {
     return { ok: false, error: `body is malformed: ${String(error)}` };
   }

@@ -6,8 +6,8 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const EPOCH_MS = 30 * SECOND_MS;
 
-/** Milliseconds since the Unix epoch. */
-export const timestampSchema = z.number();
+/** Milliseconds since the Unix epoch, within the years that a calendar date can hold. */
+export const timestampSchema = z.number().min(0).max(Date.UTC(9999, 0));
 
 /** A wall-clock time as `HH:mm`, with no date or time zone. */
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
@@ -17,10 +17,13 @@ export type TimeOfDay = z.infer<typeof timeOfDaySchema>;
 export const calendarDateSchema = z.iso.date();
 export type CalendarDate = z.infer<typeof calendarDateSchema>;
 
+const MAX_UTC_OFFSET_MIN = 18 * 60;
+const utcOffsetMinSchema = z.number().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN);
+
 /** The UTC offset (positive east of Greenwich) at some instant, and its next transition. */
 export const timeZoneSchema = z.object({
-  utcOffsetMin: z.number(),
-  nextTransition: z.object({ at: timestampSchema, utcOffsetMin: z.number() }).nullable(),
+  utcOffsetMin: utcOffsetMinSchema,
+  nextTransition: z.object({ at: timestampSchema, utcOffsetMin: utcOffsetMinSchema }).nullable(),
 });
 export type TimeZone = z.infer<typeof timeZoneSchema>;
 
