@@ -23,6 +23,7 @@ test.each([
   ['padded cells', CLEAN_TEXT.replaceAll(',', ' , ')],
   ['quoted cells', CLEAN_TEXT.replace(/[^,\n]+/g, '"$&"')],
   ['blank rows', CLEAN_TEXT.replaceAll('\n', '\n\n,,,\n')],
+  ['a title that names a column', `Night 1, t_s, counts\n${CLEAN_TEXT.replaceAll(',', ';')}`],
   ['a title above the header', `Night 1, left wrist\n\n${CLEAN_TEXT.replaceAll(',', ';')}`],
   [
     'reordered and extra columns',

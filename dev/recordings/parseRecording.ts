@@ -34,12 +34,17 @@ function normalizeColumnName(cell: string): string {
   return cell.trim().toLowerCase();
 }
 
-/** Splits `text` with the delimiter that yields a `t_s` cell. Lines above that one are a title. */
+function isHeader(cells: string[]): boolean {
+  const names = cells.map(normalizeColumnName);
+  return COLUMNS.filter((column) => names.includes(column)).length > 1;
+}
+
+/** Splits `text` with the delimiter that yields a header. Lines above the header are a title. */
 function findTable(text: string): { lines: string[][]; headerIndex: number } {
   const normalizedText = text.replace(/\r\n?/g, '\n');
   for (const delimiter of DELIMITERS) {
     const { data: lines, errors } = Papa.parse<string[]>(normalizedText, { delimiter });
-    const headerIndex = lines.findIndex((cells) => cells.map(normalizeColumnName).includes('t_s'));
+    const headerIndex = lines.findIndex(isHeader);
     if (headerIndex === -1) continue;
     if (errors.length > 0) throw createLineError((errors[0].row ?? 0) + 1, errors[0].message);
     return { lines, headerIndex };
