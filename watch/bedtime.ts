@@ -38,7 +38,8 @@ interface PendingStart {
 export interface Bedtime {
   getPracticeProgress: Practice['getProgress'];
   getStartFailure(): StartFailure | null;
-  isStarting(): boolean;
+  /** The plan of a Start that is waiting for readings. */
+  getStartingPlan(): SessionPlan | null;
   /** True during the buzz of a Start that timed out, which needs its workout session. */
   isTimeoutBuzzPlaying(device: DeviceState): boolean;
   handlePress(buttonId: ButtonId, randomId: string, device: DeviceState): void;
@@ -137,7 +138,7 @@ export function createBedtime({ store, emit, createSession }: BedtimeOptions): B
   return {
     getPracticeProgress: practice.getProgress,
     getStartFailure: () => startFailure,
-    isStarting: () => pendingStart !== null,
+    getStartingPlan: () => pendingStart?.session.state.header.plan ?? null,
     isTimeoutBuzzPlaying: (device) => device.monotonicMs < timeoutBuzzEndMs,
     resetState,
     handlePress(buttonId, randomId, device) {

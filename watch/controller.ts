@@ -93,9 +93,8 @@ export function createController(
   }
 
   function eraseInstallation(installationId: string): void {
-    if (store.getActiveProfile()?.plan.installationId === installationId) {
-      bedtime.resetState();
-    }
+    const bedtimePlan = bedtime.getStartingPlan() ?? store.getActiveProfile()?.plan;
+    if (bedtimePlan?.installationId === installationId) bedtime.resetState();
     const header = session?.state.header;
     const sessionId = header?.plan.installationId === installationId ? header.sessionId : null;
     if (sessionId) {
@@ -128,7 +127,8 @@ export function createController(
   }
 
   function getSensorUse(device: DeviceState): typeof sensorUse {
-    if (session || bedtime.isStarting() || bedtime.isTimeoutBuzzPlaying(device)) return 'night';
+    if (session || bedtime.getStartingPlan() || bedtime.isTimeoutBuzzPlaying(device))
+      return 'night';
     // With the wrist down, haptics play only during a workout session.
     return bedtime.getPracticeProgress() && !isPermissionDenied(device) ? 'practice' : null;
   }

@@ -14,6 +14,15 @@ describe('plans', () => {
     expect(watch.getScreenText()).toContain('Third');
   });
 
+  test('a late plan of an earlier installation does not replace the current plan', () => {
+    const watch = new TestWatch();
+    watch.receivePlan({ installationId: 'installation-2', intention: 'Current' });
+
+    watch.receivePlan({ sequence: 2 });
+
+    expect(watch.getScreenText()).toContain('Current');
+  });
+
   test('a plan that arrives during a night applies only to the next one', () => {
     const watch = startNight();
     watch.runUntilMinute(5);
@@ -90,6 +99,16 @@ describe('erase', () => {
     watch.runUntilMinute(1);
 
     expect(watch.host.screen.id).toBe('noPlan');
+  });
+
+  test('it cancels that Start even after the plan of a newer installation has arrived', () => {
+    const watch = startNight();
+    watch.receivePlan({ installationId: 'installation-2' });
+
+    watch.receiveMessage(ERASE_MESSAGE);
+    watch.runUntilMinute(1);
+
+    expect(watch.host.screen.id).toBe('start');
   });
 
   test('a late plan of the erased installation is rejected', () => {

@@ -1,5 +1,7 @@
 import type { EmitEffect } from '@/watch/hostProtocol';
 
+import { isResultFileName } from './savedFiles';
+
 /** Emits file effects, and repeats failed ones before the next write. */
 export interface FileWriter {
   replaceFile(name: string, text: string): void;
@@ -27,9 +29,11 @@ export function createFileWriter(files: Record<string, string>, emit: EmitEffect
   function retryFailedWrites(): void {
     const names = [...failedNames];
     failedNames.clear();
-    // Deletions come last: a night's log must outlive a failure to write its result.
-    names.filter((name) => chunksByName.has(name)).forEach(writeFile);
+    const writtenNames = names.filter((name) => chunksByName.has(name));
+    // A log must outlive a failure to write its result. Other writes may need the space it frees.
+    writtenNames.filter(isResultFileName).forEach(writeFile);
     names.filter((name) => !chunksByName.has(name)).forEach(writeFile);
+    writtenNames.filter((name) => !isResultFileName(name)).forEach(writeFile);
   }
 
   return {

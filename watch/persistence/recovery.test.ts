@@ -123,6 +123,46 @@ describe('unreadable files', () => {
       expect(watch.host.files[name]).toBeUndefined();
     },
   );
+
+  test('an unreadable file survives the erase of an earlier installation', () => {
+    const watch = new TestWatch();
+    watch.host.files['result-x.json'] = 'not JSON';
+    watch.relaunchProgram();
+
+    watch.receiveMessage({ type: 'erase', installationId: 'installation-0' });
+
+    expect(watch.host.files['result-x.json']).toBe('not JSON');
+  });
+});
+
+describe('a night that is stopped on a full disk', () => {
+  let watch;
+  beforeEach(() => {
+    watch = startNight();
+    watch.runUntilMinute(200);
+    const getUsedLength = () => Object.values(watch.host.files).join('').length;
+    const capacity = getUsedLength();
+    watch.canWrite = ({ type, text }) =>
+      type === 'deleteFile' || getUsedLength() + text.length <= capacity;
+    watch.pressButton('Hold to stop');
+  });
+
+  test('does not resume once the phone has acknowledged it', () => {
+    watch.receiveMessage({ type: 'nightAck', sessionId: 'id-1' });
+
+    watch.relaunchProgram();
+
+    expect(watch.host.screen.id).toBe('ended');
+  });
+
+  test('is removed by a repeated erase', () => {
+    const message = { type: 'erase', installationId: DEFAULT_PLAN.installationId };
+
+    watch.receiveMessage(message);
+    watch.receiveMessage(message);
+
+    expect(Object.keys(watch.host.files)).toEqual(['state.json']);
+  });
 });
 
 describe('failed writes', () => {

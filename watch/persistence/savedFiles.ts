@@ -54,6 +54,10 @@ export function getResultFileName(sessionId: string): string {
   return `${RESULT_FILE_PREFIX}${sessionId}.json`;
 }
 
+export function isResultFileName(name: string): boolean {
+  return name.startsWith(RESULT_FILE_PREFIX);
+}
+
 export function decodeSavedFiles(files: Record<string, string>): SavedFiles {
   const unreadableNames: string[] = [];
 

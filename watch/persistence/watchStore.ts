@@ -19,7 +19,7 @@ export interface WatchStore {
   getActiveProfile(): Profile | null;
   /** The nights that the phone has not acknowledged, oldest first. */
   getQueuedResults(): readonly NightResult[];
-  /** Ignores a plan that is not its installation's newest, or whose installation was erased. */
+  /** Ignores a plan that is not its installation's newest, or whose installation was replaced or erased. */
   savePlan(plan: SessionPlan): void;
   createNightLog(header: NightHeader): void;
   appendNightRecord(sessionId: string, record: NightRecord): void;
@@ -69,6 +69,7 @@ export function createWatchStore(saved: SavedFiles, writer: FileWriter): WatchSt
     savePlan(plan) {
       const previous = findProfile(plan.installationId);
       if (previous && previous.plan.sequence >= plan.sequence) return;
+      if (previous && previous !== state.profiles.at(-1)) return;
       if (state.erasedInstallationIds.includes(plan.installationId)) return;
 
       removeProfile(plan.installationId);
@@ -120,8 +121,11 @@ export function createWatchStore(saved: SavedFiles, writer: FileWriter): WatchSt
       for (const [sessionId, result] of resultsBySessionId) {
         if (result.installationId === installationId) deleteResult(sessionId);
       }
-      for (const name of unreadableNames.splice(0)) writer.deleteFile(name);
       removeProfile(installationId);
+      // An unreadable file may belong to any remaining installation.
+      if (state.profiles.length === 0) {
+        for (const name of unreadableNames.splice(0)) writer.deleteFile(name);
+      }
       state.erasedInstallationIds.push(installationId);
       saveState();
     },

@@ -22,7 +22,7 @@ export function buildScreen(
   const practiceProgress = (session ?? bedtime).getPracticeProgress();
   if (practiceProgress?.kind === 'rehearse') return buildRehearsalScreen(practiceProgress);
   if (session) return buildRunningScreen(session, device);
-  if (bedtime.isStarting()) return STARTING_SCREEN;
+  if (bedtime.getStartingPlan()) return STARTING_SCREEN;
 
   const profile = store.getActiveProfile();
   if (!profile) return NO_PLAN_SCREEN;
