@@ -59,7 +59,7 @@ export type Stage = (typeof STAGES)[number];
 
 /** Thirty seconds of a night. The epoch at index `i` starts at `startAt + i * EPOCH_MS`. */
 export interface Epoch {
-  /** Null marks a gap: no pulse or no motion data. */
+  /** Null marks a gap: no pulse or incomplete motion data. */
   stage: Stage | null;
   hrBpm: number | null;
   /** From 0 to 1. */

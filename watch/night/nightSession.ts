@@ -28,7 +28,7 @@ const READING_DELAY_MS = 3 * SECOND_MS;
 /** An epoch stays open up to this long for a late accelerometer batch. */
 const MAX_MOTION_DELAY_MS = 15 * SECOND_MS;
 /** An epoch that closes later than this no longer describes the sleeper, and plays no cue. */
-const MAX_CUE_DELAY_MS = 15 * SECOND_MS;
+const MAX_CUE_DELAY_MS = MAX_MOTION_DELAY_MS + 5 * SECOND_MS;
 /** A wake buzz that fell due while the program was not running still plays within this time. */
 const MAX_BUZZ_DELAY_MS = 30 * MINUTE_MS;
 
@@ -121,7 +121,7 @@ export function createNightSession(options: NightSessionOptions): NightSession {
   }
 
   function playCueIfDue(): void {
-    if (getOpenAwakePeriod(state) || nowAt - getOpenEpochStartAt(state) > MAX_CUE_DELAY_MS) return;
+    if (getOpenAwakePeriod(state) || nowAt - getOpenEpochStartAt(state) >= MAX_CUE_DELAY_MS) return;
     if (!isCueDue(state.epochs, state.cues, state.schedule.cueWindowStart - startAt)) return;
 
     // Saved before it plays, so that a crash cannot repeat it.

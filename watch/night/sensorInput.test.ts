@@ -59,16 +59,19 @@ test('the same vibration just after the cue is an awakening', () => {
   expect(watch.finishNight(92).cues).toMatchObject([{ outcome: 'woke' }]);
 });
 
-test.each([{ rateHz: 25 }, { rateHz: 100 }, { delayS: 4 }, { delayS: 12 }])(
-  'raw readings with %j still give a cue',
-  (options) => {
-    const watch = runUntilMinute88();
+test.each([
+  { rateHz: 25 },
+  { rateHz: 100 },
+  { delayS: 4 },
+  { delayS: 12 },
+  { delayS: 13, tickS: 6 },
+])('raw readings with %j still give a cue', (options) => {
+  const watch = runUntilMinute88();
 
-    sendRawTicks(watch, { durationS: 240, ...options });
+  sendRawTicks(watch, { durationS: 240, ...options });
 
-    expect(getCueMinutes(watch.finishNight(92))).toEqual([90]);
-  },
-);
+  expect(getCueMinutes(watch.finishNight(92))).toEqual([90]);
+});
 
 test.each([
   { rateHz: 1 },

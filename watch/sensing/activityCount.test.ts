@@ -59,6 +59,16 @@ test('a sample rate too low to show movement gives no count', () => {
   expect(countActivity(createSamples(getMovingZ, { rateHz: 5 }))).toEqual([]);
 });
 
+test.each([
+  ['no count for stillness', getStillZ, 0],
+  ['a count for movement', getMovingZ, 1],
+])('a span that lacks its last 4 s gives %s', (_description, getZ, expectedLength) => {
+  const counter = createActivityCounter(0);
+  counter.addSamples(createSamples(getZ), 11_000);
+
+  expect(counter.closeSpans(15_000)).toHaveLength(expectedLength);
+});
+
 test.each([NaN, null, Infinity, 1e9])('a sample of %p is ignored', (value) => {
   const samples = createSamples((timeMs) => (timeMs % 1000 === 500 ? value : getStillZ()));
 

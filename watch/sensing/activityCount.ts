@@ -110,8 +110,6 @@ export function createActivityCounter(originMs: number): ActivityCounter {
       discardSamplesBefore(spanStartMs - PADDING_MS);
       // Skips the many empty spans before a relaunch without resampling each.
       if (bufferedMs.length < 2 || bufferedMs[1] > spanEndMs) continue;
-      // The rest of the span may be in a late batch.
-      if (previousMs < spanEndMs - PADDING_MS) continue;
 
       const values = resampleWindow(
         { monotonicMs: bufferedMs, z: bufferedZ },
@@ -119,7 +117,10 @@ export function createActivityCounter(originMs: number): ActivityCounter {
       );
       if (!values) continue;
       applyBandPassFilter(values);
-      counts.push({ monotonicMs: spanEndMs, count: computeCount(values) });
+      const count = computeCount(values);
+      // A span whose last samples have not arrived can show movement, but not stillness.
+      const isComplete = previousMs >= spanEndMs - PADDING_MS;
+      if (isComplete || count > 0) counts.push({ monotonicMs: spanEndMs, count });
     }
     return counts;
   }
