@@ -50,6 +50,8 @@ const draftRowSchema = z.object({
   isEdit: z.boolean(),
   /** The entry's `updatedAt` when the draft was written. */
   entryUpdatedAt: timestampSchema.optional(),
+  /** Set once a save of this draft has begun, to the `updatedAt` that it writes. */
+  savedAt: timestampSchema.optional(),
 });
 
 /** The stored format. A change that an earlier release cannot read needs a new `FORMAT_VERSION`. */

@@ -5,6 +5,8 @@ import type { TableRow } from '@/src/storage/schema';
 
 import { completeEntrySave, saveDraftRow } from './entryOperations';
 
+type DraftRow = TableRow<'drafts'>;
+
 function isDraftSaved({ entries, entryTags, signs }: Tables, draft: EntryDraft): boolean {
   const entry = entries.getRow(draft.id);
   if (!entry || !hasSameEntryFields(draft, entry)) return false;
@@ -21,26 +23,32 @@ export function storeDraft(tables: Tables, draft: EntryDraft): Promise<void> {
   return saveDraftRow(tables, draft);
 }
 
-function isSavedAfterDraft(entry: JournalEntry, draftRow: TableRow<'drafts'>): boolean {
+function isSavedAfterDraft(entry: JournalEntry, draftRow: DraftRow): boolean {
   if (!draftRow.isEdit) return true;
   return draftRow.entryUpdatedAt !== undefined && draftRow.entryUpdatedAt !== entry.updatedAt;
 }
 
-/** A save leaves its draft behind if it is interrupted, or if the draft's page is unreadable. */
-export async function repairOutdatedDrafts(tables: Tables): Promise<void> {
-  for (const draftRow of tables.drafts.getRows()) {
-    const { draft } = draftRow;
-    const entry = tables.entries.getRow(draft.id);
-    if (!entry || !isSavedAfterDraft(entry, draftRow)) continue;
+/** Turns `draft` into the draft of a new entry, which keeps its text and overwrites nothing. */
+async function detachDraft({ drafts }: Tables, { draft, entryUpdatedAt }: DraftRow): Promise<void> {
+  // The id is derived, so that repeating an interrupted call adds no second copy.
+  const id = `${draft.id}-${entryUpdatedAt ?? 0}`;
+  await drafts.addMissingRows([{ draft: { ...draft, id }, isEdit: false }]);
+  await drafts.removeByIds([draft.id]);
+}
 
-    if (hasSameEntryFields(draft, entry)) {
-      const signs = tables.signs.getRows().filter(({ name }) => hasSignName(draft.signNames, name));
-      await completeEntrySave(tables, entry.id, signs);
-    } else {
-      // Under its own id, the draft keeps its text and cannot overwrite the newer entry.
-      const id = `${entry.id}-${entry.updatedAt}`;
-      await tables.drafts.addMissingRows([{ draft: { ...draft, id }, isEdit: false }]);
-      await tables.drafts.removeByIds([entry.id]);
-    }
+/** Handles a draft whose entry is deleted, unreadable or newer. Requires the full history. */
+export async function repairDraft(tables: Tables, draftRow: DraftRow): Promise<void> {
+  const { draft, isEdit, savedAt } = draftRow;
+  const entry = tables.entries.getRow(draft.id);
+  if (!entry) {
+    if (!isEdit) return;
+    if (tables.entries.hasQuarantinedData()) return detachDraft(tables, draftRow);
+    return tables.drafts.removeByIds([draft.id]);
   }
+  if (!isSavedAfterDraft(entry, draftRow)) return;
+  if (!hasSameEntryFields(draft, entry)) return detachDraft(tables, draftRow);
+  if (savedAt !== entry.updatedAt) return storeDraft(tables, draft);
+
+  const signs = tables.signs.getRows().filter(({ name }) => hasSignName(draft.signNames, name));
+  await completeEntrySave(tables, entry.id, signs);
 }

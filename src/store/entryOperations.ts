@@ -12,10 +12,10 @@ export function isExistingEntry(tables: Tables, entryId: string): boolean {
   return tables.entries.hasRow(entryId) || tables.drafts.getRow(entryId)?.isEdit === true;
 }
 
-export function saveDraftRow(tables: Tables, draft: EntryDraft): Promise<void> {
+export function saveDraftRow(tables: Tables, draft: EntryDraft, savedAt?: number): Promise<void> {
   const isEdit = isExistingEntry(tables, draft.id);
   const entryUpdatedAt = tables.entries.getRow(draft.id)?.updatedAt;
-  return tables.drafts.saveRows([{ draft, isEdit, entryUpdatedAt }]);
+  return tables.drafts.saveRows([{ draft, isEdit, entryUpdatedAt, savedAt }]);
 }
 
 /**
@@ -37,7 +37,8 @@ export async function storeEntry(
     updatedAt: now,
   });
 
-  await saveDraftRow(tables, draft);
+  // Nearly full storage may have room for an edit, but not for its draft.
+  await logRejection('saveDraftRow', saveDraftRow(tables, draft, now));
   const signs = await findOrCreateSigns(tables, draft.signNames, createId);
   const storedSignIds = tables.entryTags.getChildRows(entry.id).map(({ signId }) => signId);
   const addedTags = signs

@@ -12,16 +12,20 @@ import type { StoreDependencies } from './types';
 /** Some data may already be gone. */
 export class IncompleteEraseError extends Error {}
 
+/** The keys of the installation id and the plan sequence, by which the watch accepts a plan. */
+function isWatchIdentityKey(key: string): boolean {
+  return ['settings', 'planCounter'].some((tableName) => key.startsWith(getPageKey(tableName, 0)));
+}
+
 /** Idempotent. `PENDING_ERASE_KEY` is written first and removed last, so a launch can resume it. */
 async function runEraseSteps(
   { keyValueStore, notifications, watchLink }: StoreDependencies,
   installationId: string | null,
 ): Promise<void> {
   const keys = await keyValueStore.getAllKeys();
-  const settingsKeys = keys.filter((key) => key.startsWith(getPageKey('settings', 0)));
   const dataKeys = keys.filter(
     (key) =>
-      key.startsWith(DATA_KEY_PREFIX) && key !== PENDING_ERASE_KEY && !settingsKeys.includes(key),
+      key.startsWith(DATA_KEY_PREFIX) && key !== PENDING_ERASE_KEY && !isWatchIdentityKey(key),
   );
   const epochsKeys = dataKeys.filter((key) => key.startsWith(EPOCHS_KEY_PREFIX));
   const otherKeys = dataKeys.filter((key) => !key.startsWith(EPOCHS_KEY_PREFIX));
@@ -34,8 +38,9 @@ async function runEraseSteps(
   }
   await notifications.replaceSchedule([]);
   if (installationId) await watchLink.erase(installationId);
-  // If the marker was never written, the settings are the only stored copy of `installationId`.
-  for (const key of [...settingsKeys, PENDING_ERASE_KEY]) await keyValueStore.removeItem(key);
+  // If the marker could not be written, a relaunch continues this installation from these keys.
+  for (const key of keys.filter(isWatchIdentityKey)) await keyValueStore.removeItem(key);
+  await keyValueStore.removeItem(PENDING_ERASE_KEY);
 }
 
 export async function eraseAllData(

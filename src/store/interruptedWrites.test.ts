@@ -181,6 +181,13 @@ describe('when storage is full', () => {
     expect(app.state).toEqual(initialApp.state);
   });
 
+  test('an edit that needs no more space is saved', async () => {
+    await app.actions.saveEntry(
+      createDraft({ id: 'entry-2', body: 'Shorter', signNames: ['sea'] }),
+    );
+    expect(app.state.entries.find(({ id }) => id === 'entry-2').body).toBe('Shorter');
+  });
+
   test('a night is not acknowledged, so that it stays on the watch', async () => {
     await expect(receiveNight(app)).rejects.toThrow('full');
   });

@@ -73,6 +73,15 @@ describe('entries', () => {
     });
   });
 
+  test('an entry stays with a sleepless nap that followed the night', async () => {
+    await app.deliverNight('slept');
+    const nap = createNight(app.state.settings.installationId, 'nap');
+    Object.assign(nap.session, { sleepMinutes: 0, startAt: nap.session.endAt });
+    await app.deliverResult(nap);
+    await app.actions.saveEntry(createDraft({ sessionId: 'nap' }));
+    expect((await app.relaunch()).state.entries[0].sessionId).toBe('nap');
+  });
+
   test('the dictation placeholder character is removed on save', async () => {
     await app.actions.saveEntry(createDraft({ title: '\uFFFC', body: 'A red\uFFFC door' }));
     expect(app.state.entries).toMatchObject([{ title: '', body: 'A red door' }]);
@@ -251,7 +260,8 @@ describe('drafts', () => {
   });
 
   test('an autosave that fires during a failed save is stored', async () => {
-    app.storage.injectWriteFault(1, 'fail');
+    // The second write is the entry.
+    app.storage.injectWriteFault(2, 'fail');
     await Promise.allSettled([app.actions.saveEntry(draft), app.actions.saveDraft(draft)]);
     expect(app.state.drafts).toEqual([draft]);
   });

@@ -67,6 +67,12 @@ describe('after a deletion of all data in which every setItem failed', () => {
     expect(getWatchText(system)).not.toContain('First intention');
   });
 
+  test('a plan that is sent after a relaunch reaches the watch', async () => {
+    await (await launchPhone(system)).sendPlan({ ...PLAN_INPUT, rhythm: 'C' });
+    await system.advanceMinutes(1);
+    expect(getWatchText(system)).toContain('Ripple');
+  });
+
   test('a second deletion after a relaunch erases the watch', async () => {
     await (await launchPhone(system)).deleteAllData();
     await system.advanceMinutes(1);

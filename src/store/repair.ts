@@ -1,7 +1,7 @@
 import { type Database, savePageDates } from '@/src/storage/database';
 import { removeObsoleteDismissals } from '@/src/storage/quarantine';
 
-import { repairOutdatedDrafts } from './draftOperations';
+import { repairDraft } from './draftOperations';
 import { relinkEntries } from './entryLinks';
 import { addMissingTombstones, purgeDeletedNights, removeNightDetail } from './nightOperations';
 import { mergeRecoveredSettings } from './settingsOperations';
@@ -21,9 +21,6 @@ export async function repairDatabase(database: Database): Promise<void> {
     await removeNightDetail(database, (sessionId) => !sessions.hasRow(sessionId));
     await addMissingTombstones(tables);
   }
-  if (!entries.hasQuarantinedData()) {
-    await drafts.removeWhere(({ draft, isEdit }) => isEdit && !entries.hasRow(draft.id));
-  }
   await entryTags.removeWhere(
     ({ entryId, signId }) =>
       (!entries.hasRow(entryId) && !entries.hasQuarantinedData()) ||
@@ -33,7 +30,7 @@ export async function repairDatabase(database: Database): Promise<void> {
   await purgeDeletedNights(database);
   await relinkEntries(tables, entries.getRows());
   await mergeDuplicateSigns(tables);
-  await repairOutdatedDrafts(tables);
+  for (const draftRow of drafts.getRows()) await repairDraft(tables, draftRow);
   await mergeRecoveredSettings(tables);
   await removeObsoleteDismissals(database);
   await savePageDates(database);

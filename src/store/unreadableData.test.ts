@@ -235,6 +235,29 @@ test('a draft that was unreadable while its entry was saved returns under its ow
   ]);
 });
 
+test('a draft that was unreadable does not undo the signs of a later save', async () => {
+  const firstRun = await initialApp.relaunch();
+  await firstRun.actions.saveDraft(createDraft({ signNames: ['owl'] }));
+  const app = await relaunchWithReadFault(firstRun, 'drafts');
+  app.now += 1;
+  await app.actions.saveEntry(createDraft({ signNames: ['moon', 'teeth'] }));
+
+  expect((await app.relaunch()).getSignNames('entry')).toEqual(['moon', 'teeth']);
+});
+
+test('the draft of an unreadable entry is saved beside that entry', async () => {
+  const firstRun = await launchOnboardedApp();
+  await firstRun.actions.saveEntry(createDraft({ body: 'Original' }));
+  await firstRun.actions.saveDraft(createDraft({ body: 'Edited' }));
+  const app = await relaunchWithReadFault(firstRun, 'entries');
+  await app.actions.saveEntry(app.state.drafts[0]);
+
+  expect((await app.relaunch()).state.entries).toMatchObject([
+    { body: 'Original' },
+    { body: 'Edited' },
+  ]);
+});
+
 test('an entry saved while the sessions were unreadable is linked afterwards', async () => {
   const app = await launchWithReadFault('sessions');
   await app.actions.saveEntry(createDraft({ id: 'new-entry' }));
