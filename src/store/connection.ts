@@ -27,6 +27,7 @@ export class Connection {
   constructor(
     readonly database: Database,
     private readonly state: StoreApi<AppState>,
+    private readonly createId: () => string,
   ) {
     this.historyLoad = this.loadAndRepairHistory();
   }
@@ -81,7 +82,8 @@ export class Connection {
   private async loadAndRepairHistory(): Promise<void> {
     await loadHistory(this.database, () => this.publishChanges());
     if (this.isClosed) return;
-    await logRejection('repairDatabase', this.write(repairDatabase));
+    const repair = this.write((database) => repairDatabase(database, this.createId));
+    await logRejection('repairDatabase', repair);
     this.isHistoryLoaded = true;
   }
 }

@@ -29,7 +29,7 @@ function getFailureStatus(error: unknown): AppState['loadStatus'] {
 }
 
 export function createAppStore(dependencies: StoreDependencies): AppStore {
-  const { clock, keyValueStore, watchLink } = dependencies;
+  const { clock, createId, keyValueStore, watchLink } = dependencies;
   const state = createStore<AppState>(() => INITIAL_STATE);
   /** Serializes `loadData` and `deleteAllData`, which replace the connection. */
   const lifecycleMutex = new Mutex();
@@ -63,7 +63,11 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
 
   async function openConnection(): Promise<void> {
     const recentStartDate = addCalendarDays(toCalendarDate(clock.getNow()), -RECENT_DAY_COUNT);
-    connection = new Connection(await openDatabase(keyValueStore, recentStartDate), state);
+    connection = new Connection(
+      await openDatabase(keyValueStore, recentStartDate),
+      state,
+      createId,
+    );
     connection.publishChanges({ ...INITIAL_STATE, loadStatus: 'ready' });
     void publishHistoryStatus(connection);
     unsubscribeFromResults = watchLink.onResults(receiveNight);

@@ -29,24 +29,26 @@ function isSavedAfterDraft(entry: JournalEntry, draftRow: DraftRow): boolean {
 }
 
 /** Turns `draft` into the draft of a new entry, which keeps its text and overwrites nothing. */
-async function detachDraft({ drafts }: Tables, { draft, entryUpdatedAt }: DraftRow): Promise<void> {
-  // The id is derived, so that repeating an interrupted call adds no second copy.
-  const id = `${draft.id}-${entryUpdatedAt ?? 0}`;
-  await drafts.addMissingRows([{ draft: { ...draft, id }, isEdit: false }]);
+async function detachDraft({ drafts }: Tables, draft: EntryDraft, newId: string): Promise<void> {
+  await drafts.saveRows([{ draft: { ...draft, id: newId }, isEdit: false }]);
   await drafts.removeByIds([draft.id]);
 }
 
 /** Handles a draft whose entry is deleted, unreadable or newer. Requires the full history. */
-export async function repairDraft(tables: Tables, draftRow: DraftRow): Promise<void> {
+export async function repairDraft(
+  tables: Tables,
+  draftRow: DraftRow,
+  createId: () => string,
+): Promise<void> {
   const { draft, isEdit, savedAt } = draftRow;
   const entry = tables.entries.getRow(draft.id);
   if (!entry) {
     if (!isEdit) return;
-    if (tables.entries.hasQuarantinedData()) return detachDraft(tables, draftRow);
+    if (tables.entries.hasQuarantinedData()) return detachDraft(tables, draft, createId());
     return tables.drafts.removeByIds([draft.id]);
   }
   if (!isSavedAfterDraft(entry, draftRow)) return;
-  if (!hasSameEntryFields(draft, entry)) return detachDraft(tables, draftRow);
+  if (!hasSameEntryFields(draft, entry)) return detachDraft(tables, draft, createId());
   if (savedAt !== entry.updatedAt) return storeDraft(tables, draft);
 
   const signs = tables.signs.getRows().filter(({ name }) => hasSignName(draft.signNames, name));

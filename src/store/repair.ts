@@ -11,7 +11,7 @@ import { mergeDuplicateSigns } from './signOperations';
  * Completes or undoes multi-key operations that were interrupted, and reconciles pages that have
  * become readable again. Requires the full history.
  */
-export async function repairDatabase(database: Database): Promise<void> {
+export async function repairDatabase(database: Database, createId: () => string): Promise<void> {
   const { tables } = database;
   const { drafts, entries, entryTags, sessions, signs } = tables;
   await entries.removeSupersededRows();
@@ -30,7 +30,7 @@ export async function repairDatabase(database: Database): Promise<void> {
   await purgeDeletedNights(database);
   await relinkEntries(tables, entries.getRows());
   await mergeDuplicateSigns(tables);
-  for (const draftRow of drafts.getRows()) await repairDraft(tables, draftRow);
+  for (const draftRow of drafts.getRows()) await repairDraft(tables, draftRow, createId);
   await mergeRecoveredSettings(tables);
   await removeObsoleteDismissals(database);
   await savePageDates(database);

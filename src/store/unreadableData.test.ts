@@ -258,6 +258,17 @@ test('the draft of an unreadable entry is saved beside that entry', async () => 
   ]);
 });
 
+test('an entry that is unreadable twice keeps both of its drafts', async () => {
+  let app = await launchOnboardedApp();
+  await app.actions.saveEntry(createDraft());
+  for (const body of ['First edit', 'Second edit']) {
+    await app.actions.saveDraft(createDraft({ body }));
+    app = await (await relaunchWithReadFault(app, 'entries')).relaunch();
+  }
+
+  expect(app.state.drafts).toMatchObject([{ body: 'First edit' }, { body: 'Second edit' }]);
+});
+
 test('an entry saved while the sessions were unreadable is linked afterwards', async () => {
   const app = await launchWithReadFault('sessions');
   await app.actions.saveEntry(createDraft({ id: 'new-entry' }));
