@@ -260,8 +260,10 @@ describe('drafts', () => {
   });
 
   test('an autosave that fires during a failed save is stored', async () => {
-    // The second write is the entry.
-    app.storage.injectWriteFault(2, 'fail');
+    // Both writes of the save fail, so only the autosave can store the draft.
+    const error = new Error('disk full');
+    jest.spyOn(app.storage, 'setItem').mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     await Promise.allSettled([app.actions.saveEntry(draft), app.actions.saveDraft(draft)]);
     expect(app.state.drafts).toEqual([draft]);
   });
