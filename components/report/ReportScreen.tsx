@@ -21,7 +21,7 @@ import {
   isInterrupted,
 } from '@/src/domain/nightSummary';
 import { formatDuration, formatMinutes, MISSING_VALUE } from '@/src/domain/quantities';
-import { useAppActions, useAppState } from '@/src/hooks/useAppStore';
+import { useAppActions, useAppStore } from '@/src/hooks/useAppStore';
 import { useToday } from '@/src/hooks/useClock';
 import { useDateFormatters } from '@/src/hooks/useDateFormatters';
 import { useSessionData } from '@/src/hooks/useSessionData';
@@ -47,9 +47,10 @@ export function ReportScreen({ session, fromEntryId }: ReportScreenProps) {
   const result = useSessionData(loadNightDetail, session.id);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const detail = result.status === 'ready' ? result.data : null;
-  const entries = useAppState((state) => state.entries);
+  const store = useAppStore();
 
   function openEditor() {
+    const { entries } = store.state.getState();
     const isFromUnsavedEntry =
       fromEntryId !== undefined && !entries.some(({ id }) => id === fromEntryId);
     // A second editor would resume the same draft, and the first could then overwrite its text.
