@@ -35,14 +35,13 @@ export function areDraftsEqual(left: EntryDraft, right: EntryDraft): boolean {
   return DRAFT_KEYS.every((key) => shallow(left[key], right[key]));
 }
 
+export function sanitizeDraftText(draft: EntryDraft): EntryDraft {
+  return { ...draft, title: sanitizeInputText(draft.title), body: sanitizeInputText(draft.body) };
+}
+
 /** Whether saving `draft` would give `entry`, apart from its signs and its session. */
 export function hasSameEntryFields(draft: EntryDraft, entry: JournalEntry): boolean {
-  const savedDraft = {
-    ...draft,
-    sessionId: entry.sessionId,
-    title: sanitizeInputText(draft.title),
-    body: sanitizeInputText(draft.body),
-  };
+  const savedDraft = { ...sanitizeDraftText(draft), sessionId: entry.sessionId };
   return areDraftsEqual(savedDraft, createDraftFromEntry(entry, draft.signNames));
 }
 

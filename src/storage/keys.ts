@@ -17,14 +17,12 @@ function findNumericSuffixes(keys: readonly string[], prefix: string): number[] 
     .filter((suffix) => Number.isInteger(suffix) && suffix > 0);
 }
 
-export function hasNewerFormat(keys: readonly string[]): boolean {
-  return findNumericSuffixes(keys, FORMAT_KEY_PREFIX).some((version) => version > FORMAT_VERSION);
-}
-
 export class NewerFormatError extends Error {}
 
 export function assertSupportedFormat(keys: readonly string[]): void {
-  if (hasNewerFormat(keys)) throw new NewerFormatError(`Stored data is newer than ${FORMAT_KEY}`);
+  if (findNumericSuffixes(keys, FORMAT_KEY_PREFIX).some((version) => version > FORMAT_VERSION)) {
+    throw new NewerFormatError(`Stored data is newer than ${FORMAT_KEY}`);
+  }
 }
 
 export function getPageKey(tableName: string, pageIndex: number): string {

@@ -152,17 +152,19 @@ export class Table<Row> {
 
   /** The rows whose id also occurs in a higher page. */
   getSupersededRows(): Row[] {
-    return [...this.pageByIndex.values()]
-      .flatMap(({ rowById }) => [...rowById.values()])
-      .filter((row) => this.getRow(this.definition.getId(row)) !== row);
+    return [...this.pageByIndex.values()].flatMap((page) => this.findSupersededRows(page));
   }
 
   /** Removes the copy that an interrupted move left in a lower page. */
   async removeSupersededRows(): Promise<void> {
-    for (const [pageIndex, { rowById }] of this.pageByIndex) {
-      const ids = [...rowById.keys()].filter((id) => this.getRow(id) !== rowById.get(id));
+    for (const [pageIndex, page] of this.pageByIndex) {
+      const ids = this.findSupersededRows(page).map(this.definition.getId);
       if (ids.length > 0) await this.removeFromPage(pageIndex, ids);
     }
+  }
+
+  private findSupersededRows({ rowById }: Page<Row>): Row[] {
+    return [...rowById.values()].filter((row) => this.getRow(this.definition.getId(row)) !== row);
   }
 
   private async updateRow(row: Row): Promise<void> {

@@ -1,5 +1,5 @@
+import { sanitizeDraftText } from '@/src/domain/entryDrafts';
 import { type DreamSign, type EntryDraft, journalEntrySchema } from '@/src/domain/records';
-import { sanitizeInputText } from '@/src/domain/text';
 import type { Tables } from '@/src/storage/database';
 
 import { resolveSessionId } from './entryLinks';
@@ -29,10 +29,8 @@ export async function storeEntry(
 ): Promise<void> {
   const now = clock.getNow();
   const entry = journalEntrySchema.parse({
-    ...draft,
+    ...sanitizeDraftText(draft),
     sessionId: resolveSessionId(tables, draft),
-    title: sanitizeInputText(draft.title),
-    body: sanitizeInputText(draft.body),
     createdAt: tables.entries.getRow(draft.id)?.createdAt ?? now,
     updatedAt: now,
   });

@@ -1,8 +1,8 @@
 import {
+  assertSupportedFormat,
   DATA_KEY_PREFIX,
   EPOCHS_KEY_PREFIX,
   getPageKey,
-  hasNewerFormat,
   PENDING_ERASE_KEY,
 } from '@/src/storage/keys';
 
@@ -61,6 +61,7 @@ export async function resumePendingErase(
 ): Promise<void> {
   const { keyValueStore } = dependencies;
   const installationId = (await keyValueStore.getItem(PENDING_ERASE_KEY)) ?? failedEraseId;
-  if (installationId === null || hasNewerFormat(await keyValueStore.getAllKeys())) return;
+  if (installationId === null) return;
+  assertSupportedFormat(await keyValueStore.getAllKeys());
   await eraseAllData(dependencies, installationId);
 }
